@@ -1,0 +1,30 @@
+/** How a rider, an entry or a moto is named in a sentence. */
+
+import { plateAndName } from './names';
+import { requireRow, type RaceDay } from './raceDay';
+import type { Entry, Moto, Presence } from './records';
+
+/** "#23 Jo Smith" */
+export function riderLabel(day: RaceDay, entry: Entry): string {
+  return plateAndName(requireRow(day, 'racers', entry.racerId));
+}
+
+export function className(day: Pick<RaceDay, 'classes'>, classId: string): string {
+  return day.classes.get(classId)?.name ?? '';
+}
+
+/** "Moto 1, Division 2" */
+export function heatLabel(moto: Moto): string {
+  return moto.division ? `${moto.label}, Division ${moto.division}` : moto.label;
+}
+
+/** "Race 5: 250 B, Moto 1" */
+export function motoLabel(day: RaceDay, moto: Moto): string {
+  return `Race ${moto.order}: ${className(day, moto.classId)}, ${heatLabel(moto)}`;
+}
+
+export const PRESENCE_LABELS: Record<Presence, string> = {
+  unknown: 'not yet seen',
+  present: 'present',
+  noShow: 'no-show',
+};
