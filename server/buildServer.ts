@@ -1,0 +1,52 @@
+/** Puts the server together from the database, mailer and clock that its entry point hands in. */
+
+import { clearInterval, setInterval } from 'node:timers';
+import cors from '@fastify/cors';
+import Fastify, { type FastifyInstance, type FastifyServerOptions } from 'fastify';
+import { SERVER_TIME_HEADER } from '../domain/api';
+import { HOUR, LIMITS, MINUTE } from '../domain/limits';
+import { sweepExpired } from './accounts/sweep';
+import { apiRoutes } from './routes/api';
+import { sendError } from './routes/errors';
+import type { Services } from './routes/routing';
+import { webAppRoutes } from './routes/webApp';
+
+export interface ServerOptions extends Services {
+  /** The built browser app. Without it only the API is served. */
+  webFolder?: string;
+  /** Other origins from which the browser app is served. */
+  webOrigins?: string[];
+  /** The proxies whose forwarded addresses are believed, as addresses or ranges with commas. */
+  trustProxy?: string;
+  logger?: FastifyServerOptions['logger'];
+}
+
+export async function buildServer(options: ServerOptions): Promise<FastifyInstance> {
+  const { webFolder, webOrigins, trustProxy, logger = { level: 'warn' }, ...services } = options;
+  const app = Fastify({
+    logger,
+    trustProxy,
+    bodyLimit: LIMITS.staffBodyBytes,
+    requestTimeout: 5 * MINUTE,
+    frameworkErrors: sendError,
+  });
+  app.setErrorHandler(sendError);
+
+  if (webOrigins) {
+    await app.register(cors, {
+      origin: webOrigins,
+      methods: ['GET', 'POST', 'PUT', 'PATCH', 'DELETE'],
+      exposedHeaders: [SERVER_TIME_HEADER, 'etag'],
+      maxAge: 7200,
+    });
+  }
+  await app.register(apiRoutes, { ...services, prefix: '/api' });
+  if (webFolder) await app.register(webAppRoutes, { folder: webFolder });
+
+  const sweeper = setInterval(() => {
+    sweepExpired(services.database, services.clock()).catch((error) => app.log.warn(error));
+  }, HOUR).unref();
+  app.addHook('onClose', async () => clearInterval(sweeper));
+
+  return app;
+}

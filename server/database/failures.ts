@@ -1,0 +1,24 @@
+/** Sorts database failures into refusals, passing trouble and our own faults. */
+
+import pg from 'pg';
+import { Refusal, type RefusalCode } from '../../domain/refusal';
+
+const RAISED_BY_REFUSE = 'GH000';
+const INSUFFICIENT_PRIVILEGE = '42501';
+// Connection, login, missing database, rollback, resources, lock, shutdown, I/O, read-only standby.
+const PASSING = /^(08|28|3D|40|53|55|57|58|25006|25P03)/;
+
+export function explainFailure(failure: unknown): never {
+  if (failure instanceof pg.DatabaseError && !PASSING.test(failure.code ?? '')) {
+    if (failure.code === RAISED_BY_REFUSE) {
+      throw new Refusal(failure.detail as RefusalCode, failure.message);
+    }
+    if (failure.code === INSUFFICIENT_PRIVILEGE) {
+      throw new Refusal('forbidden', "Your role can't make that change.");
+    }
+    throw failure;
+  }
+  throw new Refusal('unavailable', "The server can't reach its database. Try again shortly.", {
+    cause: failure,
+  });
+}

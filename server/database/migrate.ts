@@ -1,0 +1,25 @@
+/** Brings a database up to date. Servers that start together take turns. */
+
+import { runner } from 'node-pg-migrate';
+import pg from 'pg';
+import { MIGRATIONS_FOLDER } from '../folders';
+import { loadPermissions } from './loadPermissions';
+
+export async function migrate(connectionString: string): Promise<void> {
+  const client = new pg.Client({ connectionString });
+  await client.connect();
+  try {
+    await runner({
+      dbClient: client,
+      dir: MIGRATIONS_FOLDER,
+      direction: 'up',
+      migrationsTable: 'migrations',
+      singleTransaction: true,
+      advisoryLockMode: 'wait',
+      log: () => {},
+    });
+    await loadPermissions(client);
+  } finally {
+    await client.end();
+  }
+}
