@@ -1,0 +1,103 @@
+/**
+ * An event kept on the device. It is split by row id into shards, so that no value nears Android's
+ * size limit and one changed row rewrites little.
+ */
+
+import { z } from 'zod';
+import { keysOf } from '../../domain/collections';
+import {
+  applySteps,
+  changedIds,
+  emptyDay,
+  TABLE_NAMES,
+  type Changes,
+  type RaceDay,
+  type TableName,
+} from '../../domain/raceDay';
+import { raceEvent, RECORDS, role, type Role } from '../../domain/records';
+import type { Shelf } from './shelf';
+
+/** The event as the server last told it. */
+export interface Snapshot {
+  day: RaceDay;
+  role: Role;
+  cursor: string;
+  revision: number;
+}
+
+const SHARDS = Array.from({ length: 32 }, (_, shard) => shard);
+
+const headShape = z.object({ event: raceEvent, role, cursor: z.string(), revision: z.int() });
+
+type Row = { id: string } & Record<string, unknown>;
+
+/** Field names stand once a table, which about halves the size. */
+type Shard = Partial<Record<TableName, { fields: string[]; rows: unknown[][] }>>;
+
+function shardOf(id: string): number {
+  return id.charCodeAt(id.length - 1) % SHARDS.length;
+}
+
+function pack(day: RaceDay, wanted: number[]): Map<number, Shard> {
+  const shards = new Map(wanted.map((shard): [number, Shard] => [shard, {}]));
+  for (const name of TABLE_NAMES) {
+    const fields: string[] = keysOf(RECORDS[name].shape);
+    (day[name] as ReadonlyMap<string, Row>).forEach((row, id) => {
+      const shard = shards.get(shardOf(id));
+      if (shard)
+        (shard[name] ??= { fields, rows: [] }).rows.push(fields.map((field) => row[field]));
+    });
+  }
+  return shards;
+}
+
+function unpack(shard: Shard): Changes {
+  const tables = Object.entries(shard).map(([name, { fields, rows }]) => [
+    name,
+    rows.map((values) => {
+      const row: Record<string, unknown> = {};
+      fields.forEach((field, index) => (row[field] = values[index]));
+      return row;
+    }),
+  ]);
+  return Object.fromEntries(tables) as Changes;
+}
+
+export function dayCache(shelf: Shelf, eventId: string) {
+  const headName = `${eventId}/head`;
+  const shardName = (shard: number) => `${eventId}/${shard}`;
+
+  /** Nothing unless every part is there and readable. The event is then downloaded again. */
+  async function load(): Promise<Snapshot | undefined> {
+    const stored = await shelf.read([headName, ...SHARDS.map(shardName)]);
+    const head = headShape.safeParse(stored.get(headName)).data;
+    const shards = SHARDS.map((shard) => stored.get(shardName(shard)));
+    if (!head || shards.some((shard) => typeof shard !== 'object')) return undefined;
+    const { event, ...place } = head;
+    const steps = shards.map((shard) => () => unpack(shard as Shard));
+    return { ...place, day: applySteps(emptyDay(event), steps) };
+  }
+
+  /** `step` says which changes led to this snapshot from an earlier cursor. */
+  async function save({ day, ...place }: Snapshot, step?: { from: string; changes: Changes }) {
+    // Another browser tab may have moved the stored copy on, or a full store given it up.
+    const stored = headShape.safeParse((await shelf.read([headName])).get(headName)).data;
+    if (stored?.cursor === place.cursor) return;
+    const shards = pack(
+      day,
+      step && step.from === stored?.cursor ? changedIds(step.changes).map(shardOf) : SHARDS,
+    );
+    try {
+      // The head goes last: shards that are ahead of it are put right by the next read.
+      await shelf.write(
+        Object.fromEntries([...shards].map(([shard, rows]) => [shardName(shard), rows])),
+      );
+      await shelf.write({ [headName]: { ...place, event: day.event } });
+    } catch (error) {
+      await shelf.clear(`${eventId}/`);
+      throw error;
+    }
+  }
+
+  return { load, save };
+}

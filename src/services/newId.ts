@@ -1,0 +1,7 @@
+/** A random UUID. */
+
+import { uuid } from 'expo-modules-core';
+
+export function newId(): string {
+  return uuid.v4();
+}

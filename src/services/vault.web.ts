@@ -1,0 +1,12 @@
+/** A browser has no keychain, so the session is kept in this origin's local storage. */
+
+const KEY = 'gatehand.session';
+
+export async function readVault(): Promise<string | null> {
+  return localStorage.getItem(KEY);
+}
+
+export async function writeVault(secret: string | null): Promise<void> {
+  if (secret === null) localStorage.removeItem(KEY);
+  else localStorage.setItem(KEY, secret);
+}

@@ -1,0 +1,123 @@
+/** Everything that one signed-in user has going on this device: their calls, queue and events. */
+
+import { createStore } from 'zustand/vanilla';
+import { isRefusal, Refusal } from '../../domain/refusal';
+import type { Connect, RaceClient } from '../services/raceClient';
+import type { ServerClock } from '../services/serverClock';
+import { userShelves, type DeviceStorage } from '../services/shelf';
+import { startCourier } from './courier';
+import { createEventFeed, type EventFeed } from './eventFeed';
+import { createOutbox } from './outbox';
+
+interface ShiftState {
+  /** Whether the last call, or the network itself, says that the server is out of reach. */
+  offline: boolean;
+  /** The events that the user has been removed from, by id, with their names where known. */
+  removedFrom: Record<string, { name?: string }>;
+}
+
+export interface ShiftParts {
+  server: string;
+  token: string;
+  userId: string;
+  connect: Connect;
+  storage: DeviceStorage;
+  clock: ServerClock;
+  newId: () => string;
+  onSignedOut: () => void;
+}
+
+export type Shift = ReturnType<typeof startShift>;
+
+export function startShift(parts: ShiftParts) {
+  const { server, token, userId, clock, newId } = parts;
+  const store = createStore<ShiftState>(() => ({ offline: false, removedFrom: {} }));
+  const client = parts.connect({ server, token, onServerTime: clock.hear });
+  const shelves = userShelves(parts.storage, server, userId);
+  const feeds = new Map<string, EventFeed>();
+  const outbox = createOutbox(shelves.queue);
+  const courier = startCourier(outbox, ({ write, eventId }) =>
+    call((api) => api.send(write), eventId),
+  );
+
+  function setOffline(offline: boolean): void {
+    if (offline === store.getState().offline) return;
+    store.setState({ offline });
+    if (!offline) courier.wake();
+  }
+
+  /** Every call goes through here, so that each one's outcome tells on the signal and the session. */
+  async function call<Reply>(
+    ask: (api: RaceClient) => Promise<Reply>,
+    eventId?: string,
+  ): Promise<Reply> {
+    try {
+      const reply = await ask(client);
+      setOffline(false);
+      return reply;
+    } catch (error) {
+      setOffline(!(error instanceof Refusal) || error.code === 'unavailable');
+      if (isRefusal(error, 'signed_out')) parts.onSignedOut();
+      if (isRefusal(error, 'not_member') && eventId) await noteRemoval(eventId);
+      throw error;
+    }
+  }
+
+  function feedOf(eventId: string): EventFeed {
+    const feed =
+      feeds.get(eventId) ??
+      createEventFeed({
+        eventId,
+        userId,
+        outbox,
+        clock,
+        newId,
+        shelf: shelves.cache,
+        read: (cursor) => call((api) => api.readDay(eventId, cursor), eventId),
+      });
+    feeds.set(eventId, feed);
+    return feed;
+  }
+
+  /** Wipes what the device holds of an event, apart from the user's own work. */
+  async function forgetEvent(eventId: string): Promise<void> {
+    const feed = feeds.get(eventId);
+    feeds.delete(eventId);
+    await feed?.close();
+    await shelves.cache.clear(`${eventId}/`);
+  }
+
+  async function noteRemoval(eventId: string, name?: string): Promise<void> {
+    const removal = { name: name ?? feeds.get(eventId)?.store.getState().view?.day.event.name };
+    store.setState(({ removedFrom }) => ({ removedFrom: { [eventId]: removal, ...removedFrom } }));
+    await forgetEvent(eventId);
+  }
+
+  function clearRemoval(eventId: string): void {
+    store.setState(({ removedFrom: { [eventId]: _cleared, ...removedFrom } }) => ({ removedFrom }));
+  }
+
+  /** Stops all activity. The queue and the drafts stay on the device for this user. */
+  async function stop(): Promise<void> {
+    courier.stop();
+    await Promise.all([...feeds.values()].map((feed) => feed.close()));
+  }
+
+  return {
+    store,
+    server,
+    userId,
+    clock,
+    outbox,
+    shelves,
+    ready: outbox.load(),
+    call,
+    feedOf,
+    setOffline,
+    sendNow: courier.wake,
+    forgetEvent,
+    noteRemoval,
+    clearRemoval,
+    stop,
+  };
+}
