@@ -1,0 +1,121 @@
+import { afterAll, beforeAll, expect, test } from 'vitest';
+import { ROLES } from '../../domain/records';
+import { isAllowed, tryAs } from '../support/directSql';
+import { openTrack } from '../support/track';
+
+const DESK = ['promoter', 'checkin'];
+const NOBODY = [];
+
+let track, event;
+const crew = {};
+
+beforeAll(async () => {
+  track = await openTrack();
+  event = await track.publish();
+  for (const role of ROLES) crew[role] = await event.hire(role);
+  crew.outsider = await (await track.publish()).hire('promoter');
+  crew.anonymous = undefined;
+  await crew.checkin.write('checkIn', event.idOf('entries', 'open-7'), { checkedIn: true });
+  await event.desktop.reportSightings([{ transponderId: '1', seenAt: track.now().toISOString() }]);
+});
+afterAll(() => track.close());
+
+const set = (table, assignment) => () =>
+  `update ${table} set ${assignment} where event_id = '${event.eventId}'`;
+const read = (table) => () => `select from ${table} where event_id = '${event.eventId}'`;
+const wipe = (table) => () => `delete from ${table} where event_id = '${event.eventId}'`;
+
+function transferTo(raceClass, position) {
+  return () => {
+    const [entry, moto] = [event.idOf('entries', 'open-7'), event.idOf('motos', `${raceClass}-m1`)];
+    return [
+      `update entries set class_id = '${event.idOf('classes', raceClass)}' where id = '${entry}'`,
+      `insert into picks (id, event_id, moto_id, entry_id, position)
+       values ('${moto}.${entry}', '${event.eventId}', '${moto}', '${entry}', ${position})`,
+    ];
+  };
+}
+
+const submit = (status) => () => `
+  insert into results (id, event_id, moto_id, scorer_id, rows, status, submitted_at)
+  values ('r', '${event.eventId}', '${event.idOf('motos', 'vet-m1')}', acting_user(), '[]', '${status}', now())`;
+
+test.each([
+  ['check in', DESK, set('entries', 'checked_in = true')],
+  ['set a membership status', DESK, set('entries', "membership_status = 'valid'")],
+  ['set a transponder status', DESK, set('entries', "transponder_status = 'verified'")],
+  ...['first_name', 'last_name', 'number', 'hometown', 'sponsors', 'transponder_id', 'notes'].map(
+    (column) => [`change ${column}`, DESK, set('racers', `${column} = '9'`)],
+  ),
+  ['change a member number', DESK, set('member_cards', "member_number = '9'")],
+  [
+    'change the bike',
+    [...DESK, 'stager'],
+    set('racers', "bike_brand = 'KTM', frame_number = 'VBK'"),
+  ],
+  ['set presence', ['promoter', 'stager'], set('picks', "presence = 'present'")],
+  ['transfer to an open gate', DESK, transferTo('vet', 4)],
+  ['transfer to the front of a gate', NOBODY, transferTo('vet', 1)],
+  ['seat a 41st rider', ['promoter'], transferTo('full', 41)],
+  ['submit a result', ['promoter', 'scorer'], submit('submitted')],
+  ['submit a result as accepted', NOBODY, submit('accepted')],
+  ['reorder picks', NOBODY, set('picks', 'position = position + 1')],
+  ['drop picks', NOBODY, wipe('picks')],
+  ['delete entries', NOBODY, wipe('entries')],
+  ['withdraw an entry', NOBODY, set('entries', 'withdrawn = true')],
+  ["set a moto's status", NOBODY, set('motos', "status = 'racing'")],
+  ['resize a gate', NOBODY, set('classes', 'gate_capacity = 9')],
+  ['change a sighting', NOBODY, set('sightings', "seen_at = '2020-01-01'")],
+  [
+    'rename the event',
+    NOBODY,
+    () => `update events set name = 'Mine' where id = '${event.eventId}'`,
+  ],
+  ['mark the log applied', NOBODY, set('change_log', 'applied_by_desktop = true')],
+  ['erase the log', NOBODY, wipe('change_log')],
+  ['promote', ['promoter'], set('staff', "role = 'promoter'")],
+  ['change the join code', ['promoter'], set('join_codes', "code = 'AAAAAA'")],
+  ...['classes', 'racers', 'entries', 'motos', 'picks', 'sightings', 'staff'].map((table) => [
+    `read ${table}`,
+    ROLES,
+    read(table),
+  ]),
+  ['read the event', ROLES, () => `select from events where id = '${event.eventId}'`],
+  ['read member cards', DESK, read('member_cards')],
+  ['read the join code', ['promoter'], read('join_codes')],
+  ['read the log', ['promoter'], read('change_log')],
+  ["read the desktop's copies", NOBODY, read('desktop_copies')],
+  ...['users', 'sessions', 'desktops'].map((table) => [
+    `read ${table}`,
+    NOBODY,
+    () => `select from ${table}`,
+  ]),
+])('who can %s: %j', async (_what, expected, sql) => {
+  const allowed = [];
+  for (const [who, member] of Object.entries(crew)) {
+    if (await isAllowed(track, member, ...[sql()].flat())) allowed.push(who);
+  }
+  expect(allowed).toEqual(expected);
+});
+
+test('a direct write is logged field by field', async () => {
+  const { rows } = await tryAs(
+    track,
+    crew.promoter,
+    `update racers set bike_brand = 'KTM', notes = '' where id = '${event.idOf('racers', 'r23')}'`,
+    "select field, new_value, user_id from change_log where entity = 'racer' order by field",
+  );
+  expect(rows).toEqual([
+    { field: 'bikeBrand', new_value: 'KTM', user_id: crew.promoter.user.id },
+    { field: 'notes', new_value: '', user_id: crew.promoter.user.id },
+  ]);
+});
+
+test('every table that names an event has row security', async () => {
+  const tables = await track.sql(
+    `select relname, relrowsecurity from pg_class join pg_attribute on attrelid = pg_class.oid
+     where relkind = 'r' and attname = 'event_id'`,
+  );
+  expect(tables.length).toBeGreaterThan(10);
+  expect(tables.filter((table) => !table.relrowsecurity)).toEqual([]);
+});
