@@ -37,6 +37,14 @@ export const emailAddress = z
   .max(LIMITS.email, 'That email address is too long.')
   .pipe(z.email('Enter an email address such as jo@example.com.'));
 
+/** A server's origin. HTTPS is assumed unless the user writes http://. */
+export const serverAddress = z
+  .string()
+  .trim()
+  .toLowerCase()
+  .overwrite((typed) => (typed.includes('://') ? typed : `https://${typed}`).replace(/\/+$/, ''))
+  .pipe(z.url({ protocol: /^https?$/, error: 'Enter an address such as gatehand.example.com.' }));
+
 export const transponderId = z
   .string('Transponder ID must be text.')
   .trim()
