@@ -1,5 +1,6 @@
-/** The server's settings, read from the environment. */
+/** The server's settings, read from the environment or a .env file in the working folder. */
 
+import { existsSync } from 'node:fs';
 import { z } from 'zod';
 
 const required = (name: string, example: string) => {
@@ -20,6 +21,7 @@ export const serverSettings = z.object({
 
 /** Throws one error that names every setting that is missing or wrong. */
 export function readSettings<Schema extends z.ZodType>(schema: Schema): z.infer<Schema> {
+  if (existsSync('.env')) process.loadEnvFile();
   const parsed = schema.safeParse(process.env);
   if (parsed.success) return parsed.data;
   throw new Error(parsed.error.issues.map((issue) => issue.message).join('\n'));

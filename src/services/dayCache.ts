@@ -63,6 +63,10 @@ function unpack(shard: Shard): Changes {
   return Object.fromEntries(tables) as Changes;
 }
 
+export async function cachedEventIds(shelf: Shelf): Promise<string[]> {
+  return (await shelf.names()).flatMap((name) => /^(.+)\/head$/.exec(name)?.[1] ?? []);
+}
+
 export function dayCache(shelf: Shelf, eventId: string) {
   const headName = `${eventId}/head`;
   const shardName = (shard: number) => `${eventId}/${shard}`;

@@ -128,6 +128,7 @@ export function createEventFeed({ eventId, userId, outbox, shelf, clock, newId, 
 
   return {
     store,
+    eventId,
     restored,
     refresh: () => (refreshing ??= poll().finally(() => (refreshing = undefined))),
 

@@ -21,6 +21,8 @@ interface SessionState {
   signedIn?: StoredSession & { shift: Shift };
   /** The server, not the user, ended the last session. */
   expired: boolean;
+  /** The code from a join link, held until there is someone to join with it. */
+  invitation?: string;
 }
 
 export type Session = ReturnType<typeof createSession>;
@@ -52,7 +54,7 @@ export function createSession(connect: Connect, storage: DeviceStorage, settings
         if (store.getState().signedIn?.shift === shift) void end({ expired: true });
       },
     });
-    await shift.ready;
+    await shift.reload();
     store.setState({ restored: true, signedIn: { ...session, shift }, expired: false });
   }
 
@@ -71,6 +73,8 @@ export function createSession(connect: Connect, storage: DeviceStorage, settings
 
   return {
     store,
+
+    holdInvitation: (invitation?: string) => store.setState({ invitation }),
 
     async restore(): Promise<void> {
       const [stored] = await Promise.all([readStored(), settings.load()]);

@@ -2,6 +2,7 @@
 
 import { createStore } from 'zustand/vanilla';
 import { isRefusal, Refusal } from '../../domain/refusal';
+import { cachedEventIds } from '../services/dayCache';
 import type { Connect, RaceClient } from '../services/raceClient';
 import type { ServerClock } from '../services/serverClock';
 import { userShelves, type DeviceStorage } from '../services/shelf';
@@ -39,6 +40,8 @@ export function startShift(parts: ShiftParts) {
   const courier = startCourier(outbox, ({ write, eventId }) =>
     call((api) => api.send(write), eventId),
   );
+
+  let stopped = false;
 
   function setOffline(offline: boolean): void {
     if (offline === store.getState().offline) return;
@@ -87,18 +90,32 @@ export function startShift(parts: ShiftParts) {
     await shelves.cache.clear(`${eventId}/`);
   }
 
-  async function noteRemoval(eventId: string, name?: string): Promise<void> {
-    const removal = { name: name ?? feeds.get(eventId)?.store.getState().view?.day.event.name };
+  async function noteRemoval(eventId: string): Promise<void> {
+    const removal = { name: feeds.get(eventId)?.store.getState().view?.day.event.name };
     store.setState(({ removedFrom }) => ({ removedFrom: { [eventId]: removal, ...removedFrom } }));
     await forgetEvent(eventId);
+  }
+
+  /** Asks after each cached event that is not listed, so that one lost while closed is wiped too. */
+  async function checkUnlisted(listed: string[]): Promise<void> {
+    const cached = await cachedEventIds(shelves.cache).catch(() => []);
+    await Promise.allSettled(
+      cached.filter((id) => !listed.includes(id)).map((id) => feedOf(id).refresh()),
+    );
   }
 
   function clearRemoval(eventId: string): void {
     store.setState(({ removedFrom: { [eventId]: _cleared, ...removedFrom } }) => ({ removedFrom }));
   }
 
+  /** Caches a reply for use offline, unless it came after signing out wiped the cache. */
+  async function keep(name: string, reply: unknown): Promise<void> {
+    if (!stopped) await shelves.cache.write({ [name]: reply }).catch(() => {});
+  }
+
   /** Stops all activity. The queue and the drafts stay on the device for this user. */
   async function stop(): Promise<void> {
+    stopped = true;
     courier.stop();
     await Promise.all([...feeds.values()].map((feed) => feed.close()));
   }
@@ -110,13 +127,14 @@ export function startShift(parts: ShiftParts) {
     clock,
     outbox,
     shelves,
-    ready: outbox.load(),
+    reload: outbox.load,
     call,
+    keep,
     feedOf,
     setOffline,
     sendNow: courier.wake,
     forgetEvent,
-    noteRemoval,
+    checkUnlisted,
     clearRemoval,
     stop,
   };

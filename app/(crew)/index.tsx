@@ -1,0 +1,23 @@
+/** Event Picker. */
+
+import { EventList } from '../../src/components/events/EventList';
+import { JoinBox } from '../../src/components/events/JoinBox';
+import { RemovalNotices } from '../../src/components/events/RemovalNotices';
+import { SyncBanner } from '../../src/components/sync/SyncBanner';
+import { Column, Page, Screen, SectionLabel } from '../../src/components/ui';
+
+export default function EventPickerRoute() {
+  return (
+    <Screen banner={<SyncBanner />}>
+      <Page>
+        <RemovalNotices />
+        <SectionLabel title="Your events" />
+        <Column gap="snug">
+          <EventList />
+        </Column>
+        <SectionLabel title="Join an event" />
+        <JoinBox />
+      </Page>
+    </Screen>
+  );
+}

@@ -1,0 +1,76 @@
+/** The check-in desk's list. */
+
+import { className } from '../../../domain/labels';
+import { useEntryList, useLayout, useRaceDay } from '../../hooks';
+import { EventScreen } from '../shell/EventScreen';
+import { Guidance, LongList, SearchBox, Segments, Toolbar } from '../ui';
+import { EntryRow, entryRowHeight } from './EntryRow';
+
+const FILTERS = [
+  { value: 'all', title: 'All' },
+  { value: 'waiting', title: 'Not checked in' },
+  { value: 'issues', title: 'Issues' },
+] as const;
+
+const NOTHING = {
+  all: {
+    icon: 'clipboard-outline',
+    title: 'No entries yet',
+    body: 'Riders appear here as soon as the desktop program publishes them.',
+  },
+  waiting: {
+    icon: 'checkmark-done-outline',
+    title: 'Everyone is checked in',
+    body: 'Late entries will appear here.',
+  },
+  issues: {
+    icon: 'shield-checkmark-outline',
+    title: 'No issues',
+    body: 'Expired cards, mismatches and transponders that were not seen will appear here.',
+  },
+  found: {
+    icon: 'search-outline',
+    title: 'No rider matches',
+    body: 'Try the race number, part of the name, or another filter.',
+  },
+} as const;
+
+export function RaceEntries() {
+  const { day } = useRaceDay();
+  const { query, filter, hasEntries, counts, listings, setQuery, setFilter, checkInRow } =
+    useEntryList();
+  const { scale, isCramped } = useLayout();
+  const rowHeight = entryRowHeight(scale, isCramped);
+  const lacking = query.trim() ? 'found' : filter;
+
+  return (
+    <EventScreen title="Race Entries">
+      <Toolbar>
+        <SearchBox label="Search number or name" value={query} onChange={setQuery} />
+        <Segments
+          label="Filter"
+          choices={FILTERS.map((choice) => ({ ...choice, detail: String(counts[choice.value]) }))}
+          chosen={filter}
+          onChoose={setFilter}
+        />
+      </Toolbar>
+      <LongList
+        items={listings}
+        showing={`${filter} ${query}`}
+        keyOf={({ entry }) => entry.id}
+        rowHeight={rowHeight}
+        empty={<Guidance {...NOTHING[hasEntries ? lacking : 'all']} />}
+        renderRow={({ entry, racer }) => (
+          <EntryRow
+            entry={entry}
+            racer={racer}
+            className={className(day, entry.classId)}
+            height={rowHeight}
+            stacked={isCramped}
+            onCheckIn={checkInRow}
+          />
+        )}
+      />
+    </EventScreen>
+  );
+}
