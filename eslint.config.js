@@ -34,7 +34,7 @@ const zones = [
 const BROWSER_GLOBALS = ['window', 'document', 'navigator', 'location', 'localStorage', 'history'];
 
 export default defineConfig([
-  globalIgnores(['dist', '.expo', 'public/vendor', 'test-results', 'expo-env.d.ts']),
+  globalIgnores(['dist', '.dev', '.expo', 'public/vendor', 'test-results', 'expo-env.d.ts']),
   expo,
   {
     files: ['**/*.{ts,tsx}'],
