@@ -39,8 +39,8 @@ const OPEN_RIDERS = [
 
 const FULL_RIDERS = Array.from({ length: 40 }, (_, index) => ({
   number: String(200 + index),
-  firstName: 'Rider',
-  lastName: `Gate${index + 1}`,
+  firstName: ['Alex', 'Blake', 'Casey', 'Drew', 'Eli'][index % 5],
+  lastName: ['Finch', 'Grant', 'Hayes', 'Irwin', 'Jung', 'Keane', 'Lowe', 'Marsh'][index % 8],
 }));
 
 const ENTERED = {
