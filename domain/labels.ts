@@ -1,8 +1,12 @@
 /** How a rider, an entry or a moto is named in a sentence. */
 
+import type { Card } from './cards/card';
+import { dateInWords } from './dates';
+import { entriesOf } from './lineups';
 import { plateAndName } from './names';
 import { requireRow, type RaceDay } from './raceDay';
 import type { Entry, Moto, Presence } from './records';
+import { dotted } from './wording';
 
 /** "#23 Jo Smith" */
 export function riderLabel(day: RaceDay, entry: Entry): string {
@@ -28,3 +32,26 @@ export const PRESENCE_LABELS: Record<Presence, string> = {
   present: 'present',
   noShow: 'no-show',
 };
+
+/** A logged value of a racer's field, as it reads in a sentence. */
+export function quotedValue(field: string, value: string): string {
+  if (!value) return 'blank';
+  return field === 'memberExpiry' ? dateInWords(value) : `“${value}”`;
+}
+
+/** "Open A · Vet 30+" */
+export function classesLabel(day: RaceDay, racerId: string): string {
+  return dotted(
+    entriesOf(day, racerId)
+      .map(({ classId }) => className(day, classId))
+      .sort(),
+  );
+}
+
+export function cardLabel({ scannedName, memberNumber, memberExpiry }: Card): string {
+  return dotted([
+    scannedName,
+    `Member ${memberNumber}`,
+    memberExpiry !== null && dateInWords(memberExpiry),
+  ]);
+}

@@ -1,9 +1,10 @@
 /** The check-in desk's list. */
 
+import { router } from 'expo-router';
 import { className } from '../../../domain/labels';
-import { useEntryList, useLayout, useRaceDay } from '../../hooks';
+import { useEntryList, useLayout, usePlaces, useRaceDay } from '../../hooks';
 import { EventScreen } from '../shell/EventScreen';
-import { Guidance, LongList, SearchBox, Segments, Toolbar } from '../ui';
+import { Guidance, LongList, RoundButton, SearchBox, Segments, Toolbar } from '../ui';
 import { EntryRow, entryRowHeight } from './EntryRow';
 
 const FILTERS = [
@@ -39,12 +40,23 @@ export function RaceEntries() {
   const { day } = useRaceDay();
   const { query, filter, hasEntries, counts, listings, setQuery, setFilter, checkInRow } =
     useEntryList();
+  const places = usePlaces();
   const { scale, isCramped } = useLayout();
   const rowHeight = entryRowHeight(scale, isCramped);
   const lacking = query.trim() ? 'found' : filter;
 
   return (
-    <EventScreen title="Race Entries">
+    <EventScreen
+      title="Race Entries"
+      floating={
+        <RoundButton
+          look="floating"
+          icon="qr-code-outline"
+          label="Scan a code"
+          onPress={() => router.push(places.scanner)}
+        />
+      }
+    >
       <Toolbar>
         <SearchBox label="Search number or name" value={query} onChange={setQuery} />
         <Segments

@@ -10,6 +10,7 @@ interface ListRowProps {
   label: string;
   children: ReactNode;
   onPress?: () => void;
+  disabled?: boolean;
   trailing?: ReactNode;
   tone?: Tone;
   /** The left stripe that marks the current one. */
@@ -21,6 +22,7 @@ export function ListRow({
   label,
   children,
   onPress,
+  disabled,
   trailing,
   tone,
   striped,
@@ -33,7 +35,7 @@ export function ListRow({
   return (
     <View style={[styles.row, colours, { height }]}>
       {onPress ? (
-        <Touch label={label} onPress={onPress} style={styles.main}>
+        <Touch label={label} onPress={onPress} disabled={disabled} style={styles.main}>
           {children}
         </Touch>
       ) : (

@@ -9,8 +9,11 @@ import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useAppearance } from '../../hooks/useAppearance';
 import { useLayout } from '../../hooks/useLayout';
+import { useShownToast } from '../../hooks/useToasts';
 import { corner, FLOATING_SHADOW, space, span } from '../../theme';
 import { RoundButton } from './RoundButton';
+import { Row } from './Row';
+import { Toast } from './Toast';
 import { Words } from './Words';
 
 interface SheetProps {
@@ -25,6 +28,8 @@ export function Sheet({ title, onClose, children, anchored }: SheetProps) {
   const { palette } = useAppearance();
   const { isTablet } = useLayout();
   const insets = useSafeAreaInsets();
+  // The screen's own toast is behind the sheet, and a failure must be seen.
+  const hasFailure = useShownToast()?.failed;
   const tabletPlace = anchored ? styles.underHeader : styles.centre;
   return (
     <Modal
@@ -61,6 +66,11 @@ export function Sheet({ title, onClose, children, anchored }: SheetProps) {
           <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
             {children}
           </ScrollView>
+          {hasFailure && (
+            <Row style={styles.content}>
+              <Toast />
+            </Row>
+          )}
         </View>
       </KeyboardAvoidingView>
     </Modal>

@@ -1,0 +1,118 @@
+/** The race order as gate drops, and what a stager needs to know of the riders on one. */
+
+import { groupBy, where } from './collections';
+import { className, heatLabel } from './labels';
+import { hasStarted, lineup, raceOrder } from './lineups';
+import { requireRow, type RaceDay } from './raceDay';
+import type { Entry, GatePick, Moto, Racer } from './records';
+import { foldForSearch, NO_MATCH, rankRacer, searchTerms } from './search';
+
+/** One drop of the gate. Motos with the same `order` share it. */
+export interface Gate {
+  order: number;
+  /** The first of `motos`, which stands for the gate in addresses. */
+  lead: Moto;
+  motos: Moto[];
+}
+
+export interface GateRider {
+  pick: GatePick;
+  /** Their turn to pick, from 1, with no gaps where others have left. */
+  turn: number;
+  entry: Entry;
+  racer: Racer;
+}
+
+export function gatesOf(day: Pick<RaceDay, 'motos'>): Gate[] {
+  return [...groupBy(raceOrder(day), (moto) => moto.order)].flatMap(([order, motos]) =>
+    motos[0] ? { order, lead: motos[0], motos } : [],
+  );
+}
+
+export function gateWith(
+  gates: readonly Gate[],
+  motoId: string | null | undefined,
+): Gate | undefined {
+  return gates.find((gate) => gate.motos.some((moto) => moto.id === motoId));
+}
+
+/** The gates still to drop after the current one, soonest first. */
+export function gatesAfter(gates: readonly Gate[], current: Gate | undefined): Gate[] {
+  return gates.filter((gate) => gate.order > (current?.order ?? 0) && !hasStarted(gate.lead));
+}
+
+/** "250 A + 450 A" */
+export function gateClasses(day: RaceDay, gate: Gate): string {
+  return gate.motos.map((moto) => className(day, moto.classId)).join(' + ');
+}
+
+/** "Moto 1" */
+export function gateHeats(gate: Gate): string {
+  return [...new Set(gate.motos.map(heatLabel))].join(' + ');
+}
+
+export function ridersIn(day: RaceDay, motos: readonly Moto[]): GateRider[] {
+  return motos.flatMap((moto) =>
+    lineup(day, moto.id).map((pick, index) => {
+      const entry = requireRow(day, 'entries', pick.entryId);
+      return { pick, turn: index + 1, entry, racer: requireRow(day, 'racers', entry.racerId) };
+    }),
+  );
+}
+
+/** The ids of the racers who run the same plate as another of these riders. */
+export function sharingPlates(riders: readonly { racer: Racer }[]): Set<string> {
+  const byPlate = groupBy(new Set(riders.map(({ racer }) => racer)), (racer) =>
+    racer.number.toUpperCase(),
+  );
+  return new Set(
+    [...byPlate.values()].flatMap((racers) =>
+      racers.length > 1 ? racers.map(({ id }) => id) : [],
+    ),
+  );
+}
+
+/** The motos that an entry is in, in race order, each with its turn to pick. */
+export function startsOf(day: RaceDay, entryId: string): { moto: Moto; pick: number }[] {
+  return where(day.picks, (pick) => pick.entryId === entryId)
+    .map((pick) => ({
+      moto: requireRow(day, 'motos', pick.motoId),
+      pick: lineup(day, pick.motoId).indexOf(pick) + 1,
+    }))
+    .filter(({ moto }) => !moto.withdrawn)
+    .sort((a, b) => a.moto.order - b.moto.order);
+}
+
+export interface FoundGate {
+  gate: Gate;
+  /** The riders on it who were searched for. */
+  racers: Racer[];
+}
+
+/** Answers "which moto is 23 in?": the gates of the best-matching riders, else of matching classes. */
+export function searchGates(day: RaceDay, gates: readonly Gate[], query: string): FoundGate[] {
+  const terms = searchTerms(query);
+  if (terms.length === 0) return gates.map((gate) => ({ gate, racers: [] }));
+
+  const byRank = groupBy(day.racers.values(), (racer) => rankRacer(racer, terms));
+  byRank.delete(NO_MATCH);
+  const sought = new Set(byRank.get(Math.min(...byRank.keys()))?.map(({ id }) => id));
+  const entries = new Set(
+    where(day.entries, (entry) => sought.has(entry.racerId) && !entry.withdrawn).map(
+      ({ id }) => id,
+    ),
+  );
+  const picks = groupBy(
+    where(day.picks, (pick) => entries.has(pick.entryId)),
+    (pick) => pick.motoId,
+  );
+
+  return gates.flatMap((gate) => {
+    const racers = gate.motos
+      .flatMap((moto) => picks.get(moto.id) ?? [])
+      .map((pick) => requireRow(day, 'racers', requireRow(day, 'entries', pick.entryId).racerId));
+    const isNamed =
+      !byRank.has(0) && ` ${foldForSearch(gateClasses(day, gate))}`.includes(` ${terms.join(' ')}`);
+    return racers.length > 0 || isNamed ? { gate, racers: [...new Set(racers)] } : [];
+  });
+}

@@ -1,0 +1,67 @@
+/** A card's details to confirm, correct or type. Confirming saves them and returns to the racer. */
+
+import { router } from 'expo-router';
+import type { Card } from '../../../domain/cards/card';
+import { doubtAbout, recordCard } from '../../../domain/cards/cardHolders';
+import type { CardText } from '../../../domain/cards/cardText';
+import type { Listing } from '../../../domain/entryList';
+import { RACER_FIELD_LABELS } from '../../../domain/fields';
+import { useCardForm, usePlaces, useRaceDay, useSubmit } from '../../hooks';
+import { expiryHint, KEYBOARDS } from '../racer/keyboards';
+import { Button, Chip, Field, Row } from '../ui';
+
+interface CardFormProps extends Listing {
+  /** What the camera read. Without it the form starts from what is on file. */
+  read?: CardText;
+}
+
+export function CardForm({ entry, racer, read }: CardFormProps) {
+  const { day } = useRaceDay();
+  const places = usePlaces();
+  const submit = useSubmit();
+
+  async function save(card: Card) {
+    if (await submit([recordCard(card, racer, entry)], { message: 'Card saved' })) {
+      router.dismissTo(places.entry(entry.id));
+    }
+  }
+
+  const { typed, errors, change, confirm } = useCardForm(read ?? racer, save);
+  const fieldOf = (field: 'memberNumber' | 'memberExpiry') => ({
+    ...KEYBOARDS[field],
+    label: RACER_FIELD_LABELS[field],
+    value: typed[field],
+    error: errors[field],
+    onChangeText: (text: string) => change(field, text),
+  });
+
+  return (
+    <>
+      <Field
+        {...fieldOf('memberNumber')}
+        hint={typed.memberNumber && doubtAbout(day, typed, racer)}
+      />
+      {read && read.numbers.length > 1 && (
+        <Row wrap>
+          {read.numbers.map((number) => (
+            <Chip
+              key={number}
+              title={number}
+              chosen={number === typed.memberNumber}
+              onPress={() => change('memberNumber', number)}
+            />
+          ))}
+        </Row>
+      )}
+      <Field {...fieldOf('memberExpiry')} hint={expiryHint(typed.memberExpiry)} />
+      <Field
+        label="Name on the card"
+        hint="Compared with the racer's name. Leave it empty to skip that."
+        autoCapitalize="words"
+        value={typed.scannedName}
+        onChangeText={(text) => change('scannedName', text)}
+      />
+      <Button large title="Confirm card" icon="checkmark" onPress={confirm} />
+    </>
+  );
+}

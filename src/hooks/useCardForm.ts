@@ -1,0 +1,33 @@
+/** A card's number, expiry and name, for the user to confirm or correct. */
+
+import { useState } from 'react';
+import type { Card } from '../../domain/cards/card';
+import { asTyped, readTyped, type Typed } from '../../domain/typedFields';
+
+export function useCardForm(start: Card, onConfirm: (card: Card) => void) {
+  const [typed, setTyped] = useState({ ...start, memberExpiry: asTyped(start.memberExpiry) });
+  const [errors, setErrors] = useState<Typed>({});
+
+  return {
+    typed,
+    errors,
+    change(field: keyof Card, text: string) {
+      setTyped({ ...typed, [field]: text });
+      setErrors({ ...errors, [field]: undefined });
+    },
+    confirm() {
+      const read = readTyped({
+        memberNumber: typed.memberNumber,
+        memberExpiry: typed.memberExpiry,
+      });
+      const { memberNumber, memberExpiry } = read.values;
+      if (memberNumber && memberExpiry)
+        return onConfirm({ memberNumber, memberExpiry, scannedName: typed.scannedName });
+      setErrors({
+        ...(!memberNumber && { memberNumber: 'Enter the member number.' }),
+        ...(!memberExpiry && { memberExpiry: 'Enter the expiry date, or Life.' }),
+        ...read.errors,
+      });
+    },
+  };
+}

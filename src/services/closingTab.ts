@@ -1,0 +1,5 @@
+/** A phone gives an app no say in being closed. */
+
+export function askBeforeClosing(): () => void {
+  return () => {};
+}

@@ -1,0 +1,3 @@
+/** A page can't open the browser's settings. */
+
+export const openSystemSettings: (() => Promise<void>) | undefined = undefined;
