@@ -11,6 +11,7 @@ import { EventScreen } from '../shell/EventScreen';
 import {
   Button,
   Confirm,
+  DISCARD_TYPING,
   Notice,
   Page,
   Panel,
@@ -107,14 +108,7 @@ export function RacerDetail({ entry, racer }: Listing) {
 
       {guard.asking && (
         <Sheet title="Leave without saving?" onClose={guard.stay}>
-          <Confirm
-            destructive
-            body="What you typed here will be lost."
-            cancel="Keep editing"
-            action="Discard and leave"
-            onCancel={guard.stay}
-            onConfirm={guard.leave}
-          />
+          <Confirm {...DISCARD_TYPING} onCancel={guard.stay} onConfirm={guard.leave} />
         </Sheet>
       )}
     </EventScreen>

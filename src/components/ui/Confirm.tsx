@@ -15,6 +15,13 @@ interface ConfirmProps {
   error?: string;
 }
 
+export const DISCARD_TYPING = {
+  destructive: true,
+  body: 'What you typed here is not saved, and will be lost.',
+  cancel: 'Keep editing',
+  action: 'Discard and leave',
+};
+
 export function Confirm({
   body,
   action,

@@ -1,6 +1,6 @@
 /** A list that draws only the rows near the screen. It is fastest when they are of one height. */
 
-import { useEffect, useRef, type ReactElement } from 'react';
+import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 import { space } from '../../theme';
 import { pageStyles } from './pageStyles';
@@ -30,6 +30,7 @@ export function LongList<Item>({
 }: LongListProps<Item>) {
   const length = rowHeight && rowHeight + space.snug;
   const list = useRef<FlatList<Item>>(null);
+  const [openedAt] = useState(startAt);
   const shown = useRef(showing);
   useEffect(() => {
     if (shown.current !== showing) list.current?.scrollToOffset({ offset: 0, animated: false });
@@ -45,7 +46,7 @@ export function LongList<Item>({
       getItemLayout={
         length ? (_items, index) => ({ length, offset: length * index, index }) : undefined
       }
-      initialScrollIndex={startAt}
+      initialScrollIndex={openedAt}
       ListEmptyComponent={empty}
       ListFooterComponent={footer}
       windowSize={3}

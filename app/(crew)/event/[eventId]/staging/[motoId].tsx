@@ -1,0 +1,3 @@
+/** Gate Picks: Staging with one moto open. */
+
+export { default } from './index';
