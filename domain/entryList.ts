@@ -1,7 +1,7 @@
 /** The check-in desk's list of entries: in plate order, searched and filtered. */
 
 import { groupBy } from './collections';
-import type { RaceDay } from './raceDay';
+import { requireRow, type RaceDay } from './raceDay';
 import type { Entry, RaceClass, Racer } from './records';
 import { bestFirst, byRaceNumber, foldForSearch, rankRacer, searchTerms } from './search';
 import { hasIssue } from './verdicts';
@@ -9,6 +9,11 @@ import { hasIssue } from './verdicts';
 export interface Listing {
   entry: Entry;
   racer: Racer;
+}
+
+export function listingOf(day: RaceDay, entryId: string): Listing | undefined {
+  const entry = day.entries.get(entryId);
+  return entry && { entry, racer: requireRow(day, 'racers', entry.racerId) };
 }
 
 export const ENTRY_FILTERS = {

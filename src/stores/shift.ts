@@ -7,6 +7,7 @@ import type { Connect, RaceClient } from '../services/raceClient';
 import type { ServerClock } from '../services/serverClock';
 import { userShelves, type DeviceStorage } from '../services/shelf';
 import { startCourier } from './courier';
+import { createDrafts } from './drafts';
 import { createEventFeed, type EventFeed } from './eventFeed';
 import { createOutbox } from './outbox';
 
@@ -37,6 +38,7 @@ export function startShift(parts: ShiftParts) {
   const shelves = userShelves(parts.storage, server, userId);
   const feeds = new Map<string, EventFeed>();
   const outbox = createOutbox(shelves.queue);
+  const drafts = createDrafts(shelves.drafts);
   const courier = startCourier(outbox, ({ write, eventId }) =>
     call((api) => api.send(write), eventId),
   );
@@ -127,7 +129,8 @@ export function startShift(parts: ShiftParts) {
     clock,
     outbox,
     shelves,
-    reload: outbox.load,
+    drafts,
+    reload: () => Promise.all([outbox.load(), drafts.load()]),
     call,
     keep,
     feedOf,

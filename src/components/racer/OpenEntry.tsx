@@ -2,8 +2,7 @@
 
 import { useLocalSearchParams } from 'expo-router';
 import type { ComponentType } from 'react';
-import type { Listing } from '../../../domain/entryList';
-import { requireRow } from '../../../domain/raceDay';
+import { listingOf, type Listing } from '../../../domain/entryList';
 import { useRaceDay } from '../../hooks';
 import { EventScreen } from '../shell/EventScreen';
 import { Guidance } from '../ui';
@@ -14,12 +13,8 @@ interface OpenEntryProps {
 
 export function OpenEntry({ screen: Content }: OpenEntryProps) {
   const { entryId } = useLocalSearchParams<{ entryId: string }>();
-  const { day } = useRaceDay();
-  const entry = day.entries.get(entryId);
-  if (entry)
-    return (
-      <Content key={entry.racerId} entry={entry} racer={requireRow(day, 'racers', entry.racerId)} />
-    );
+  const listing = listingOf(useRaceDay().day, entryId);
+  if (listing) return <Content key={listing.racer.id} {...listing} />;
   return (
     <EventScreen title="Racer">
       <Guidance
