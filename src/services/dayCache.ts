@@ -27,12 +27,21 @@ export interface Snapshot {
 
 const SHARDS = Array.from({ length: 32 }, (_, shard) => shard);
 
-const headShape = z.object({ event: raceEvent, role, cursor: z.string(), revision: z.int() });
+const headShape = z.object({
+  event: raceEvent,
+  role,
+  cursor: z.string(),
+  revision: z.int(),
+  /** The cursor that each shard must carry, so that parts of two saves are never taken for one. */
+  shardCursors: z.array(z.string()).length(SHARDS.length),
+});
 
 type Row = { id: string } & Record<string, unknown>;
 
 /** Field names stand once a table, which about halves the size. */
 type Shard = Partial<Record<TableName, { fields: string[]; rows: unknown[][] }>>;
+
+type StoredShard = { cursor: string; tables: Shard };
 
 function shardOf(id: string): number {
   return id.charCodeAt(id.length - 1) % SHARDS.length;
@@ -71,32 +80,40 @@ export function dayCache(shelf: Shelf, eventId: string) {
   const headName = `${eventId}/head`;
   const shardName = (shard: number) => `${eventId}/${shard}`;
 
-  /** Nothing unless every part is there and readable. The event is then downloaded again. */
+  /** Nothing unless every part is there and belongs. The event is then downloaded again. */
   async function load(): Promise<Snapshot | undefined> {
     const stored = await shelf.read([headName, ...SHARDS.map(shardName)]);
     const head = headShape.safeParse(stored.get(headName)).data;
-    const shards = SHARDS.map((shard) => stored.get(shardName(shard)));
-    if (!head || shards.some((shard) => typeof shard !== 'object')) return undefined;
-    const { event, ...place } = head;
-    const steps = shards.map((shard) => () => unpack(shard as Shard));
+    if (!head) return undefined;
+    const { event, shardCursors, ...place } = head;
+    const steps = shardCursors.flatMap((cursor, shard) => {
+      const found = stored.get(shardName(shard)) as StoredShard | undefined;
+      return found?.cursor === cursor ? () => unpack(found.tables) : [];
+    });
+    if (steps.length < SHARDS.length) return undefined;
     return { ...place, day: applySteps(emptyDay(event), steps) };
   }
 
   /** `step` says which changes led to this snapshot from an earlier cursor. */
   async function save({ day, ...place }: Snapshot, step?: { from: string; changes: Changes }) {
+    const { cursor } = place;
     // Another browser tab may have moved the stored copy on, or a full store given it up.
-    const stored = headShape.safeParse((await shelf.read([headName])).get(headName)).data;
-    if (stored?.cursor === place.cursor) return;
+    const stored = step && headShape.safeParse((await shelf.read([headName])).get(headName)).data;
+    if (stored?.cursor === cursor) return;
     const shards = pack(
       day,
       step && step.from === stored?.cursor ? changedIds(step.changes).map(shardOf) : SHARDS,
     );
+    const shardCursors = SHARDS.map((shard) =>
+      shards.has(shard) ? cursor : stored?.shardCursors[shard],
+    );
     try {
-      // The head goes last: shards that are ahead of it are put right by the next read.
-      await shelf.write(
-        Object.fromEntries([...shards].map(([shard, rows]) => [shardName(shard), rows])),
-      );
-      await shelf.write({ [headName]: { ...place, event: day.event } });
+      await shelf.write({
+        ...Object.fromEntries(
+          [...shards].map(([shard, tables]) => [shardName(shard), { cursor, tables }]),
+        ),
+        [headName]: { ...place, event: day.event, shardCursors },
+      });
     } catch (error) {
       await shelf.clear(`${eventId}/`);
       throw error;

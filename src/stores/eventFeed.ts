@@ -20,7 +20,7 @@ import type { ServerClock } from '../services/serverClock';
 import type { Shelf } from '../services/shelf';
 import type { NewWrite, Outbox } from './outbox';
 import { createOverlay } from './overlay';
-import { isUnsent } from './queuedWrite';
+import { isAheadOf, isUnsent } from './queuedWrite';
 
 interface FeedState {
   /** Absent until the cache or the server has given the event. */
@@ -75,10 +75,21 @@ export function createEventFeed({ eventId, userId, outbox, shelf, clock, newId, 
     show();
   });
 
+  async function keep(latest: Snapshot, held: Snapshot | undefined, reply: DayReply) {
+    // A store that was too full is tried again only when there is news.
+    if (latest === held && store.getState().uncached) return;
+    const step =
+      held && !reply.whole ? { from: held.cursor, changes: reply.changes ?? {} } : undefined;
+    await nextOnShelf(() => cache.save(latest, step)).then(
+      () => store.setState({ uncached: false }),
+      () => store.setState({ uncached: true }),
+    );
+  }
+
   async function poll(): Promise<void> {
     await restored;
     const held = snapshot;
-    const sentBefore = outbox.store.getState().writes.filter(({ state }) => state === 'sent');
+    const queuedBefore = outbox.store.getState().writes;
     const reply = await read(held?.cursor);
     const latest = advance(held, reply);
     if (closed || !latest) return;
@@ -86,22 +97,19 @@ export function createEventFeed({ eventId, userId, outbox, shelf, clock, newId, 
     snapshot = latest;
     store.setState({ desktopAway: isDesktopAway(reply.lastDesktopSync, clock.now()) });
     show();
-    if (latest !== held) {
-      const step =
-        held && reply.changes && !reply.whole
-          ? { from: held.cursor, changes: reply.changes }
-          : undefined;
-      await nextOnShelf(() => cache.save(latest, step)).then(
-        () => store.setState({ uncached: false }),
-        () => store.setState({ uncached: true }),
-      );
+    await keep(latest, held, reply);
+
+    // A whole read may come from a restored database. Where that still has a write, its receipt answers.
+    for (const queued of reply.whole ? queuedBefore : []) {
+      const inDoubt = queued.state === 'sent' || isAheadOf(queued, latest.revision);
+      if (queued.eventId !== eventId || !inDoubt) continue;
+      await outbox.update(queued.write.id, { state: 'waiting', revision: undefined });
     }
-    // After a restore, revisions start over, so a whole read settles all that was sent before it.
     await outbox.remove(
       (queued) =>
         queued.eventId === eventId &&
         queued.state === 'sent' &&
-        ((queued.revision ?? 0) <= latest.revision || (reply.whole && sentBefore.includes(queued))),
+        !isAheadOf(queued, latest.revision),
     );
   }
 

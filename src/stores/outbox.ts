@@ -20,18 +20,38 @@ export type Outbox = ReturnType<typeof createOutbox>;
 
 export function createOutbox(shelf: Shelf) {
   const store = createStore<OutboxState>(() => ({ writes: [], unreadable: false }));
-  const next = inTurn();
+  const turn = inTurn();
   const current = () => store.getState().writes;
+  let readFailed = false;
+
+  async function takeIn(): Promise<void> {
+    const stored = await shelf
+      .names()
+      .then(shelf.read)
+      .catch(() => undefined);
+    readFailed = !stored;
+    if (!stored) return store.setState({ unreadable: true });
+    const readable = [...stored.values()].flatMap(
+      (value) => queuedWrite.safeParse(value).data ?? [],
+    );
+    // Another tab tidies a sent write away after its own poll, which this one has yet to make.
+    const tidied = current().filter(
+      ({ state, write }) => state === 'sent' && !stored.has(write.id),
+    );
+    store.setState({
+      writes: [...readable, ...tidied].sort((a, b) => a.order - b.order),
+      unreadable: readable.length < stored.size,
+    });
+  }
+
+  /** A read that failed is tried again first, so that older writes keep their place in line. */
+  function next(task: () => Promise<void>): Promise<void> {
+    return turn(() => (readFailed ? takeIn().then(task) : task()));
+  }
 
   /** Takes in what storage holds: at start, and whenever another tab has changed it. */
   function load(): Promise<void> {
-    return next(async () => {
-      const stored = await shelf.read(await shelf.names());
-      const writes = [...stored.values()]
-        .flatMap((value) => queuedWrite.safeParse(value).data ?? [])
-        .sort((a, b) => a.order - b.order);
-      store.setState({ writes, unreadable: writes.length < stored.size });
-    }).catch(() => store.setState({ unreadable: true }));
+    return turn(takeIn);
   }
 
   /** The writes count as made only once this resolves. */

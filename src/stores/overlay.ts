@@ -4,13 +4,11 @@ import { applySteps, type Changes, type RaceDay } from '../../domain/raceDay';
 import { Refusal } from '../../domain/refusal';
 import { runWrite, type Actor, type Write } from '../../domain/writes';
 import type { Snapshot } from '../services/dayCache';
-import { isUnsent, type QueuedWrite } from './queuedWrite';
+import { isAheadOf, isUnsent, type QueuedWrite } from './queuedWrite';
 
 /** An acknowledged write stays on top until a read includes it, so a slow poll can't flick it back. */
 function showsOver(snapshot: Snapshot, queued: QueuedWrite): boolean {
-  return (
-    isUnsent(queued) || (queued.state === 'sent' && (queued.revision ?? 0) > snapshot.revision)
-  );
+  return isUnsent(queued) || isAheadOf(queued, snapshot.revision);
 }
 
 function previewOf(write: Write, actor: Actor): (day: RaceDay) => Changes {

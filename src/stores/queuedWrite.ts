@@ -41,6 +41,11 @@ export function isUnsent({ state }: QueuedWrite): boolean {
   return state === 'waiting' || state === 'setAside';
 }
 
+/** Whether the server applied it after that revision, so that a read of it lacks the write. */
+export function isAheadOf(queued: QueuedWrite, revision: number): boolean {
+  return (queued.revision ?? 0) > revision;
+}
+
 export function cameBack({ state }: QueuedWrite): boolean {
   return state === 'refused' || state === 'overruled';
 }
