@@ -34,7 +34,7 @@ export const emailAddress = z
   .string('Enter your email address.')
   .trim()
   .toLowerCase()
-  .max(LIMITS.email, 'That email address is too long.')
+  .max(LIMITS.email, `An email address can have at most ${LIMITS.email} characters.`)
   .pipe(z.email('Enter an email address such as jo@example.com.'));
 
 /** A server's origin. HTTPS is assumed unless the user writes http://. */

@@ -57,7 +57,9 @@ export function settleRacerEdits(
       });
       if (!wins) overruled.push(field);
     }
-    if (wins) racer = stamped(racer, field, stamp);
+    // Confirming a value leaves it the work of the side that gave it.
+    const by = differs ? stamp.by : (standing?.by ?? stamp.by);
+    if (wins) racer = stamped(racer, field, { ...stamp, by });
     if (wins && differs) {
       const updatedAt = stamp.at > racer.updatedAt ? stamp.at : racer.updatedAt;
       racer = { ...racer, [field]: value, updatedAt, updatedBy: editorId };

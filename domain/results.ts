@@ -1,5 +1,6 @@
 /** What makes a hand-scored result whole. */
 
+import { LIMITS } from './limits';
 import type { ResultRow } from './records';
 import { Refusal } from './refusal';
 import { counted } from './wording';
@@ -10,6 +11,13 @@ export function inFinishingOrder(rows: readonly ResultRow[]): ResultRow[] {
   return [...rows].sort(
     (a, b) => FLAG_ORDER[a.flag] - FLAG_ORDER[b.flag] || (a.place ?? 0) - (b.place ?? 0),
   );
+}
+
+/** No line-up may grow longer than a result can be. */
+export function requireScorable(riders: number): void {
+  if (riders > LIMITS.picksPerMoto) {
+    throw new Refusal('too_large', `A moto can have at most ${LIMITS.picksPerMoto} riders.`);
+  }
 }
 
 /** The riders on the gate who are neither placed nor flagged. */

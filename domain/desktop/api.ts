@@ -26,10 +26,12 @@ function listOf<Item extends z.ZodType>(item: Item, max: number, what: string) {
 
 const withdrawn = z.boolean().default(false);
 
+const GATE_SIZES = `A gate holds at least 1 rider and at most ${LIMITS.gateCapacity}.`;
+
 const publishedClass = z.object({
   id: recordId,
   name: requiredText('Class name', LIMITS.title),
-  gateCapacity: z.int().min(1).max(LIMITS.gateCapacity),
+  gateCapacity: z.int(GATE_SIZES).min(1, GATE_SIZES).max(LIMITS.gateCapacity, GATE_SIZES),
   withdrawn,
 });
 

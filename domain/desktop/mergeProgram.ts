@@ -5,6 +5,7 @@ import { byPosition, hasStarted, newPick, pickId } from '../lineups';
 import { requireRow, type Changes, type RaceDay } from '../raceDay';
 import type { GatePick, Moto } from '../records';
 import { Refusal } from '../refusal';
+import { requireScorable } from '../results';
 import type { Publish } from './api';
 import { requireDistinct, requirePublished, type Merge } from './merge';
 
@@ -97,6 +98,7 @@ export function mergePicks(day: RaceDay, publish: Publish, merge: Merge): Change
       belongs(day, moto, entryId),
     );
     if (sameOrder(order, seated) && !redrawn.has(moto.id)) continue;
+    requireScorable(order.filter((entryId) => !day.entries.get(entryId)?.withdrawn).length);
 
     for (const entryId of seated) {
       if (!order.includes(entryId)) droppedPicks.push(pickId(moto.id, entryId));

@@ -1,6 +1,6 @@
 /** A publish merges into the event. It never replaces it, and leaves alone what it doesn't name. */
 
-import { alters, where } from '../collections';
+import { alters, keysOf, where } from '../collections';
 import { LIMITS } from '../limits';
 import { applySteps, TABLE_NAMES, type Changes, type RaceDay } from '../raceDay';
 import { Refusal } from '../refusal';
@@ -18,13 +18,19 @@ interface PublishContext {
   now: Date;
 }
 
-const MOST_ROWS = [
-  ['classes', LIMITS.classesPerEvent],
-  ['racers', LIMITS.racersPerEvent],
-  ['entries', LIMITS.entriesPerEvent],
-  ['motos', LIMITS.motosPerEvent],
-  ['picks', LIMITS.picksPerEvent],
-] as const;
+const MOST_ROWS = {
+  classes: LIMITS.classesPerEvent,
+  racers: LIMITS.racersPerEvent,
+  entries: LIMITS.entriesPerEvent,
+  motos: LIMITS.motosPerEvent,
+  picks: LIMITS.picksPerEvent,
+};
+
+function requireRoom(table: keyof typeof MOST_ROWS, rows: number): void {
+  if (rows > MOST_ROWS[table]) {
+    throw new Refusal('too_large', `An event can have at most ${MOST_ROWS[table]} ${table}.`);
+  }
+}
 
 function changesBetween(before: RaceDay, after: RaceDay): Changes {
   const rows = TABLE_NAMES.map((name) => [
@@ -44,6 +50,11 @@ export function mergePublish(
   publish: Publish,
   { idOf, publishId, copies, now }: PublishContext,
 ): { changes: Changes; copies: DesktopCopy[] } {
+  // The schema bounds each moto's picks, but not their sum, and merging a million takes seconds.
+  requireRoom(
+    'picks',
+    publish.motos.reduce((sum, moto) => sum + (moto.picks?.length ?? 0), 0),
+  );
   for (const table of ['classes', 'racers', 'entries', 'motos'] as const) {
     requireDistinct(
       publish[table].map((row) => row.id),
@@ -73,10 +84,6 @@ export function mergePublish(
     staleVerdicts,
   ]);
 
-  for (const [table, most] of MOST_ROWS) {
-    if (merged[table].size > most) {
-      throw new Refusal('too_large', `An event can have at most ${most} ${table}.`);
-    }
-  }
+  for (const table of keysOf(MOST_ROWS)) requireRoom(table, merged[table].size);
   return { changes: changesBetween(day, merged), copies: [...remembered.values()] };
 }

@@ -61,7 +61,10 @@ export const editRacer = defineWrite({
   input: z.object({
     fields: racerDetails
       .partial()
-      .refine((fields) => keysOf(fields).length > 0, 'Name at least one field to change.'),
+      .refine(
+        (fields) => Object.values(fields).some((value) => value !== undefined),
+        'Name at least one field to change.',
+      ),
     seen: racerDetails.partial().optional(),
   }),
 

@@ -9,6 +9,7 @@ import { can } from '../permissions';
 import { requireRow, type RaceDay } from '../raceDay';
 import type { Moto } from '../records';
 import { Refusal } from '../refusal';
+import { requireScorable } from '../results';
 import { prevails, stamped } from '../stamps';
 import { transferChoice, type OpenDivision, type TransferChoice } from '../transfers';
 import { defineWrite } from './definition';
@@ -63,11 +64,13 @@ export const transferClass = defineWrite({
         `${raceClass.name} is full: its gate is at capacity (${division.riders}/${raceClass.gateCapacity}). Only a promoter can override that.`,
       );
     }
+    if (division) requireScorable(division.riders + 1);
 
-    const vacated = where(
-      day.picks,
-      (pick) => pick.entryId === entry.id && !hasStarted(requireRow(day, 'motos', pick.motoId)),
-    );
+    // A pick in the new class is one kept from a moto that had started, and was then called back.
+    const vacated = where(day.picks, (pick) => pick.entryId === entry.id).filter((pick) => {
+      const moto = requireRow(day, 'motos', pick.motoId);
+      return !hasStarted(moto) && moto.classId !== classId;
+    });
     const joined = (division?.motos ?? []).filter(
       (moto) => !day.picks.has(pickId(moto.id, entry.id)),
     );

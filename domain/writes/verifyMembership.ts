@@ -25,10 +25,16 @@ export const verifyMembership = defineWrite({
 
   apply(entry, { memberNumber, memberExpiry, scannedName = '', seen }, context) {
     const racer = requireRow(context.day, 'racers', entry.racerId);
-    const named = prevails(context.stamp, racer.stamps?.scannedName)
-      ? stamped({ ...racer, scannedName }, 'scannedName', context.stamp)
-      : racer;
-    return applyRacerEdit(named, { fields: { memberNumber, memberExpiry }, seen }, context);
+    const latest = prevails(context.stamp, racer.stamps?.scannedName);
+    const named = latest ? stamped({ ...racer, scannedName }, 'scannedName', context.stamp) : racer;
+    const outcome = applyRacerEdit(
+      named,
+      { fields: { memberNumber, memberExpiry }, seen },
+      context,
+    );
+    return named.scannedName === scannedName
+      ? outcome
+      : { ...outcome, overruled: 'A later check of this membership was kept.' };
   },
 
   describe: (entry, _card, day) => `Verify the membership of ${riderLabel(day, entry)}`,

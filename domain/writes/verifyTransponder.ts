@@ -26,6 +26,14 @@ export const verifyTransponder = defineWrite({
         overruled: racer.transponderRead === transponderRead ? undefined : later,
       };
     }
+    // A new ID resets the check, also one that was made before it and arrives after.
+    const entered = transponderKey(racer.transponderId) === transponderRead;
+    if (!entered && (racer.stamps?.transponderId?.at ?? '') > stamp.at) {
+      return {
+        changes: {},
+        overruled: "This racer's transponder ID was changed after your check.",
+      };
+    }
     return {
       changes: racerWithVerdicts(day, { ...racer, transponderRead, transponderReadAt: stamp.at }),
     };

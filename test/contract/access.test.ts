@@ -103,4 +103,12 @@ inBothWorlds('accounts and staff', (world) => {
       { displayName: 'Robin' },
     ]);
   });
+
+  test('a promoter can step down once there is another', async () => {
+    const { eventId, hire } = await world.track.publish();
+    const [{ client, user }, heir] = [await hire('promoter'), await hire('stager')];
+    await client.changeRole(eventId, heir.user.id, 'promoter');
+    await client.changeRole(eventId, user.id, 'announcer');
+    expect(await client.listEvents()).toMatchObject([{ role: 'announcer' }]);
+  });
 });

@@ -158,4 +158,50 @@ inBothWorlds('gates, transfers and results', (world) => {
       ['superseded', ''],
     ]);
   });
+
+  test('two scorers may each submit, and publishing again or a withdrawal keeps both', async () => {
+    const { eventId, idOf, desktop, hire, promoter } = await raceDay();
+    const rows = ['women-07', 'women-118'].map((entry) => ({
+      entryId: idOf('entries', entry),
+      place: null,
+      flag: 'dnf',
+    }));
+    for (const scorer of [promoter, await hire('scorer')]) {
+      await scorer.write('submitResult', idOf('motos', 'women-m1'), { rows });
+    }
+    await desktop.publish(smallEventWith({ entries: { 'women-07': { withdrawn: true } } }));
+
+    const waiting = { status: 'submitted', rows };
+    expect([...(await promoter.day(eventId)).results.values()]).toMatchObject([waiting, waiting]);
+  });
+
+  test('the desktop may seat 42 on a gate of 40, and its call of a moto survives a publish', async () => {
+    const { eventId, idOf, desktop, promoter, plates } = await raceDay();
+    await desktop.callMoto({
+      motoId: 'full-m1',
+      statuses: [{ motoId: 'full-m1', status: 'onGate' }],
+    });
+    const crowded = smallEventWith({
+      entries: { a: { racerId: 'r23', classId: 'full' }, b: { racerId: 'r7', classId: 'full' } },
+    });
+    crowded.motos.find(({ id }) => id === 'full-m1').picks.push('a', 'b');
+    await desktop.publish(crowded);
+
+    expect(await plates('full-m1')).toHaveLength(42);
+    const { event, motos } = await promoter.day(eventId);
+    expect(motos.get(event.currentMotoId)).toMatchObject({
+      id: idOf('motos', 'full-m1'),
+      status: 'onGate',
+    });
+  });
+
+  test('a rider who transfers back keeps their pick in a moto that was red-flagged', async () => {
+    const { desktop, transfer, plates } = await raceDay(
+      smallEventWith({ motos: { 'open-m1': { status: 'racing' } } }),
+    );
+    await transfer('open-7', 'vet');
+    await desktop.callMoto({ motoId: null, statuses: [{ motoId: 'open-m1', status: 'staging' }] });
+    await transfer('open-7', 'open');
+    expect([(await plates('open-m1'))[1], (await plates('open-m2'))[9]]).toEqual(['7', '7']);
+  });
 });

@@ -132,7 +132,6 @@ export class MemoryClient {
           day[target].has(write.targetId),
         );
         if (!event) throw notFound(target);
-        if (!event.staff.has(user.id)) throw notMember();
         this.track.receipts.set(receipt, this.apply(event, write, user));
       }
       return this.track.receipts.get(receipt);
@@ -140,6 +139,7 @@ export class MemoryClient {
   }
 
   async apply(event, write, user) {
+    if (!event.staff.has(user.id)) throw notMember();
     if (this.track.forbidWrites)
       throw new Refusal('forbidden', "Your role can't make that change.");
     const { changes, overruled } = runWrite(event.day, write, {

@@ -117,6 +117,17 @@ test('the desktop reads changes in its own ids until it marks them applied', asy
   ]);
 });
 
+test("a phone's edit stays superseded when staff then confirm the desktop's value", async () => {
+  const { hire, idOf, desktop } = await track.publish();
+  const desk = await hire('checkin');
+  const type = (memberNumber) =>
+    desk.write('editRacer', idOf('racers', 'r23'), { fields: { memberNumber } });
+  await type('111');
+  await desktop.publish(smallEventWith({ racers: { r23: { memberNumber: '222' } } }));
+  await type('222');
+  expect(await desktop.unappliedChanges()).toMatchObject([{ newValue: '111', superseded: true }]);
+});
+
 test.each([
   [
     { entries: { late: { racerId: 'nobody', classId: 'open' } } },

@@ -88,6 +88,12 @@ test("a promoter's code lasts 15 minutes", async () => {
   await refused((await signIn(track)).client.joinEvent(promoterCode), 'not_found');
 });
 
+test('a join code can never carry the promoter role', async () => {
+  const { eventId, hire } = await track.publish();
+  const { client } = await hire('promoter');
+  await refused(client.regenerateJoinCode(eventId, 'promoter'), 'invalid', "can't make someone a");
+});
+
 test('a token lasts 30 days from its last use, and is then swept away', async () => {
   const { client } = await signIn(track);
   for (const days of [29, 29]) {
