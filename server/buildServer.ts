@@ -1,15 +1,18 @@
 /** Puts the server together from the database, mailer and clock that its entry point hands in. */
 
-import { clearInterval, setInterval } from 'node:timers';
+import { maxHeaderSize } from 'node:http';
+import { clearInterval, setInterval, setTimeout } from 'node:timers';
 import cors from '@fastify/cors';
 import Fastify, { type FastifyInstance, type FastifyServerOptions } from 'fastify';
 import { SERVER_TIME_HEADER } from '../domain/api';
-import { HOUR, LIMITS, MINUTE } from '../domain/limits';
+import { HOUR, LIMITS, MINUTE, SECOND } from '../domain/limits';
 import { sweepExpired } from './accounts/sweep';
 import { apiRoutes } from './routes/api';
 import { sendError } from './routes/errors';
 import type { Services } from './routes/routing';
 import { webAppRoutes } from './routes/webApp';
+
+const TIME_TO_FINISH = 30 * SECOND;
 
 export interface ServerOptions extends Services {
   /** The built browser app. Without it only the API is served. */
@@ -28,6 +31,8 @@ export async function buildServer(options: ServerOptions): Promise<FastifyInstan
     trustProxy,
     bodyLimit: LIMITS.staffBodyBytes,
     requestTimeout: 5 * MINUTE,
+    // Each route's schema limits its ids, and says what the limit is.
+    routerOptions: { maxParamLength: maxHeaderSize },
     frameworkErrors: sendError,
   });
   app.setErrorHandler(sendError);
@@ -47,6 +52,11 @@ export async function buildServer(options: ServerOptions): Promise<FastifyInstan
     sweepExpired(services.database, services.clock()).catch((error) => app.log.warn(error));
   }, HOUR).unref();
   app.addHook('onClose', async () => clearInterval(sweeper));
+  app.addHook('preClose', async () => {
+    // Closing waits for every connection, and phones keep theirs open after the call in hand.
+    app.server.keepAliveTimeout = 1;
+    setTimeout(() => app.server.closeAllConnections(), TIME_TO_FINISH).unref();
+  });
 
   return app;
 }

@@ -19,14 +19,10 @@ try {
     webFolder: WEB_FOLDER,
     trustProxy: settings.TRUST_PROXY,
   });
+  server.addHook('onClose', () => database.close());
   const address = await server.listen({ host: settings.HOST, port: settings.PORT });
 
-  for (const signal of ['SIGTERM', 'SIGINT']) {
-    process.once(signal, async () => {
-      await server.close();
-      await database.close();
-    });
-  }
+  for (const signal of ['SIGTERM', 'SIGINT']) process.once(signal, () => server.close());
   console.log(`Gatehand is serving at ${address}`);
 } catch (error) {
   console.error(`Gatehand can't start.\n${(error as Error).message}`);

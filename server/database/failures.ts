@@ -5,6 +5,8 @@ import { Refusal, type RefusalCode } from '../../domain/refusal';
 
 const RAISED_BY_REFUSE = 'GH000';
 const INSUFFICIENT_PRIVILEGE = '42501';
+const UNIQUE_VIOLATION = '23505';
+const NAMED_BY_DEVICES = ['results', 'lost_edits'];
 // Connection, login, missing database, rollback, resources, lock, shutdown, I/O, read-only standby.
 const PASSING = /^(08|28|3D|40|53|55|57|58|25006|25P03)/;
 
@@ -15,6 +17,10 @@ export function explainFailure(failure: unknown): never {
     }
     if (failure.code === INSUFFICIENT_PRIVILEGE) {
       throw new Refusal('forbidden', "Your role can't make that change.");
+    }
+    // Results and notices take their ids from the write's, which another user may have used.
+    if (failure.code === UNIQUE_VIOLATION && NAMED_BY_DEVICES.includes(failure.table ?? '')) {
+      throw new Refusal('conflict', 'That Idempotency-Key belongs to another change.');
     }
     throw failure;
   }

@@ -44,6 +44,27 @@ async function redeem(tx: Transaction, code: string, now: Date): Promise<Invitat
   return invitations[0];
 }
 
+function unknownCode(): Refusal {
+  return new Refusal('not_found', 'No event has that code. Check it with the promoter.');
+}
+
+async function admit(
+  tx: Transaction,
+  userId: string,
+  { eventId, role, code }: Invitation & { code: string },
+  now: Date,
+): Promise<void> {
+  // Joining again changes nothing, but the desktop's code can promote a member.
+  tx.send(
+    `insert into staff (event_id, user_id, role, added_at) values ($1, $2, $3, $4)
+     on conflict (user_id, event_id) do update set role = excluded.role where excluded.role = 'promoter'`,
+    [eventId, userId, role, now],
+  );
+  // That may have waited for this very user's removal, which replaced the code.
+  const standing = await tx.query('select from join_codes where code = $1', [code]);
+  if (role !== 'promoter' && standing.length === 0) throw unknownCode();
+}
+
 export async function joinEvent(
   caller: Caller,
   code: string,
@@ -53,21 +74,11 @@ export async function joinEvent(
     const byUser = await allowance(tx, 'joinsByUser', userId, caller.now);
     const fromAddress = await allowance(tx, 'joinsFromAddress', address, caller.now);
     const found = await redeem(tx, code, caller.now);
-    if (found) {
-      // Joining again changes nothing, but the desktop's code can promote a member.
-      tx.send(
-        `insert into staff (event_id, user_id, role, added_at) values ($1, $2, $3, $4)
-         on conflict (user_id, event_id) do update set role = excluded.role where excluded.role = 'promoter'`,
-        [found.eventId, userId, found.role, caller.now],
-      );
-    } else {
-      await Promise.all([byUser.spend(), fromAddress.spend()]);
-    }
+    if (found) await admit(tx, userId, { ...found, code }, caller.now);
+    else await Promise.all([byUser.spend(), fromAddress.spend()]);
     return found;
   });
-  if (!invitation) {
-    throw new Refusal('not_found', 'No event has that code. Check it with the promoter.');
-  }
+  if (!invitation) throw unknownCode();
   const event = (await listEvents(caller)).find(({ id }) => id === invitation.eventId);
   if (!event) throw notMember();
   return event;

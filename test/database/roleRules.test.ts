@@ -1,24 +1,13 @@
-import { afterAll, beforeAll, expect, test } from 'vitest';
+import { beforeAll, expect, test } from 'vitest';
 import { ROLES } from '../../domain/records';
+import { asEachDatabaseUser } from '../support/databaseUsers';
 import { isAllowed, tryAs } from '../support/directSql';
-import { openTrack } from '../support/track';
 
 const DESK = ['promoter', 'checkin'];
 const NOBODY = [];
 
 let track, event;
 const crew = {};
-
-beforeAll(async () => {
-  track = await openTrack();
-  event = await track.publish();
-  for (const role of ROLES) crew[role] = await event.hire(role);
-  crew.outsider = await (await track.publish()).hire('promoter');
-  crew.anonymous = undefined;
-  await crew.checkin.write('checkIn', event.idOf('entries', 'open-7'), { checkedIn: true });
-  await event.desktop.reportSightings([{ transponderId: '1', seenAt: track.now().toISOString() }]);
-});
-afterAll(() => track.close());
 
 const set = (table, assignment) => () =>
   `update ${table} set ${assignment} where event_id = '${event.eventId}'`;
@@ -40,7 +29,7 @@ const submit = (status) => () => `
   insert into results (id, event_id, moto_id, scorer_id, rows, status, submitted_at)
   values ('r', '${event.eventId}', '${event.idOf('motos', 'vet-m1')}', acting_user(), '[]', '${status}', now())`;
 
-test.each([
+const MATRIX = [
   ['check in', DESK, set('entries', 'checked_in = true')],
   ['set a membership status', DESK, set('entries', "membership_status = 'valid'")],
   ['set a transponder status', DESK, set('entries', "transponder_status = 'verified'")],
@@ -83,39 +72,71 @@ test.each([
   ['read the event', ROLES, () => `select from events where id = '${event.eventId}'`],
   ['read member cards', DESK, read('member_cards')],
   ['read the join code', ['promoter'], read('join_codes')],
+  ["read the desk's receipt", ['checkin'], read('receipts')],
+  ['erase a receipt', NOBODY, wipe('receipts')],
+  [
+    'add themselves to the staff',
+    NOBODY,
+    () => `insert into staff values ('${event.eventId}', acting_user(), 'promoter', now())`,
+  ],
+  [
+    "make a promoter's code",
+    NOBODY,
+    () => `insert into promoter_codes values ('x', '${event.eventId}', now())`,
+  ],
+  ['rewrite the rules', NOBODY, () => "update field_rules set roles = '{announcer}'"],
   ['read the log', ['promoter'], read('change_log')],
   ["read the desktop's copies", NOBODY, read('desktop_copies')],
-  ...['users', 'sessions', 'desktops'].map((table) => [
+  ...['users', 'sessions', 'desktops', 'attempts'].map((table) => [
     `read ${table}`,
     NOBODY,
     () => `select from ${table}`,
   ]),
-])('who can %s: %j', async (_what, expected, sql) => {
-  const allowed = [];
-  for (const [who, member] of Object.entries(crew)) {
-    if (await isAllowed(track, member, ...[sql()].flat())) allowed.push(who);
-  }
-  expect(allowed).toEqual(expected);
-});
+];
 
-test('a direct write is logged field by field', async () => {
-  const { rows } = await tryAs(
-    track,
-    crew.promoter,
-    `update racers set bike_brand = 'KTM', notes = '' where id = '${event.idOf('racers', 'r23')}'`,
-    "select field, new_value, user_id from change_log where entity = 'racer' order by field",
-  );
-  expect(rows).toEqual([
-    { field: 'bikeBrand', new_value: 'KTM', user_id: crew.promoter.user.id },
-    { field: 'notes', new_value: '', user_id: crew.promoter.user.id },
-  ]);
-});
+asEachDatabaseUser((world) => {
+  beforeAll(async () => {
+    track = world.track;
+    event = await track.publish();
+    for (const role of ROLES) crew[role] = await event.hire(role);
+    crew.outsider = await (await track.publish()).hire('promoter');
+    crew.anonymous = undefined;
+    crew.removed = await event.hire('promoter');
+    await crew.promoter.client.removeMember(event.eventId, crew.removed.user.id);
+    crew.otherDesktop = { key: (await track.publish()).key };
+    await crew.checkin.write('checkIn', event.idOf('entries', 'open-7'), { checkedIn: true });
+    await event.desktop.reportSightings([
+      { transponderId: '1', seenAt: track.now().toISOString() },
+    ]);
+  });
 
-test('every table that names an event has row security', async () => {
-  const tables = await track.sql(
-    `select relname, relrowsecurity from pg_class join pg_attribute on attrelid = pg_class.oid
+  test.each(MATRIX)('who can %s: %j', async (_what, expected, sql) => {
+    const allowed = [];
+    for (const [who, member] of Object.entries(crew)) {
+      if (await isAllowed(track, member, ...[sql()].flat())) allowed.push(who);
+    }
+    expect(allowed).toEqual(expected);
+  });
+
+  test('a direct write is logged field by field', async () => {
+    const { rows } = await tryAs(
+      track,
+      crew.promoter,
+      `update racers set bike_brand = 'KTM', notes = '' where id = '${event.idOf('racers', 'r23')}'`,
+      "select field, new_value, user_id from change_log where entity = 'racer' order by field",
+    );
+    expect(rows).toEqual([
+      { field: 'bikeBrand', new_value: 'KTM', user_id: crew.promoter.user.id },
+      { field: 'notes', new_value: '', user_id: crew.promoter.user.id },
+    ]);
+  });
+
+  test('every table that names an event has row security', async () => {
+    const tables = await track.sql(
+      `select relname, relrowsecurity from pg_class join pg_attribute on attrelid = pg_class.oid
      where relkind = 'r' and attname = 'event_id'`,
-  );
-  expect(tables.length).toBeGreaterThan(10);
-  expect(tables.filter((table) => !table.relrowsecurity)).toEqual([]);
+    );
+    expect(tables.length).toBeGreaterThan(10);
+    expect(tables.filter((table) => !table.relrowsecurity)).toEqual([]);
+  });
 });

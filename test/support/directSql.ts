@@ -1,4 +1,4 @@
-/** SQL under the restricted role, as a signed-in user, with the API bypassed. */
+/** SQL under the restricted role, as a signed-in user or a desktop, with the API bypassed. */
 
 import pg from 'pg';
 import { hashOf } from '../../server/secrets';
@@ -9,7 +9,8 @@ export async function tryAs(track, member, ...statements) {
   await client.connect();
   try {
     await client.query('begin; set local role gatehand_race');
-    if (member)
+    if (member?.key) await client.query('select act_as_desktop($1)', [hashOf(member.key)]);
+    if (member?.token)
       await client.query('select act_as_user($1, $2)', [hashOf(member.token), track.now()]);
     let result;
     for (const statement of statements) result = await client.query(statement);

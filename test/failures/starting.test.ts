@@ -1,0 +1,60 @@
+import { randomUUID } from 'node:crypto';
+import { expect, onTestFinished, test } from 'vitest';
+import { applyChanges, emptyDay } from '../../domain/raceDay';
+import { THROTTLES } from '../../server/accounts/throttles';
+import { refused } from '../contract/worlds';
+import { uniqueEmail } from '../support/crew';
+import { createTestDatabase, openTrack } from '../support/track';
+import { openPostOffice } from './postOffice';
+import { spawnServer, startServer } from './serverProcess';
+
+test('two processes start together on an empty database, and serve as one', async () => {
+  const testDatabase = await createTestDatabase();
+  onTestFinished(testDatabase.drop);
+  const post = await openPostOffice();
+  const settings = { DATABASE_URL: testDatabase.url, SMTP_URL: post.url };
+  const servers = await Promise.all([startServer(settings), startServer(settings)]);
+  const track = await openTrack({ testDatabase });
+  onTestFinished(track.close);
+  const { eventId, joinCode, desktop } = await track.publish();
+
+  let member;
+  const other = () => servers.reverse()[0].clientFor(member);
+  const email = uniqueEmail();
+  for (let sent = 0; sent < THROTTLES.codesToEmail.most; sent += 1)
+    await other().requestCode(email);
+  member = await other().openSession({ email, code: post.codeSentTo(email), displayName: 'Dee' });
+  await refused(other().requestCode(email), 'throttled');
+  await other().joinEvent(joinCode);
+
+  let read = await other().readDay(eventId);
+  let day = applyChanges(emptyDay(read.changes.event), read.changes);
+  for (const targetId of [...day.entries.keys()]) {
+    const at = track.now().toISOString();
+    const write = { kind: 'checkIn', id: randomUUID(), at, targetId, input: { checkedIn: true } };
+    const [first, second] = await Promise.all([other().send(write), other().send(write)]);
+    expect(second).toEqual(first);
+
+    read = await other().readDay(eventId, read.cursor);
+    expect(read).toMatchObject({ whole: false, revision: first.revision });
+    day = applyChanges(day, read.changes);
+  }
+  expect([...day.entries.values()].filter((entry) => entry.checkedIn)).toHaveLength(55);
+  expect(await desktop.unappliedChanges()).toHaveLength(55);
+
+  await other().closeSession();
+  await refused(other().readDay(eventId, read.cursor), 'signed_out');
+});
+
+test('it refuses to start without its settings, and names each', async () => {
+  const server = spawnServer({ DATABASE_URL: '', SMTP_URL: '', MAIL_FROM: '', PORT: '70000' });
+  expect(await server.ended).toBe(1);
+  expect(server.output).toMatch(/Set DATABASE_URL.*\nSet SMTP_URL.*\nSet MAIL_FROM.*\nPORT must/);
+});
+
+test('a blank HOST means loopback, as an unset one does', async () => {
+  const { url, drop } = await createTestDatabase();
+  onTestFinished(drop);
+  const { origin } = await startServer({ DATABASE_URL: url, HOST: '' });
+  expect(new URL(origin).hostname).toBe('127.0.0.1');
+});
