@@ -45,6 +45,7 @@ export default defineConfig([
         'error',
         { argsIgnorePattern: '^_', ignoreRestSiblings: true },
       ],
+      'import/no-unresolved': ['error', { ignore: ['/generated/'] }],
       // tsc checks these, and knows CommonJS packages better.
       'import/namespace': 'off',
       'import/no-named-as-default': 'off',

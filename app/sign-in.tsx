@@ -1,6 +1,7 @@
 /** Sign in. */
 
 import { StyleSheet } from 'react-native';
+import { SettingsMenu } from '../src/components/account/SettingsMenu';
 import { SignInForm } from '../src/components/account/SignInForm';
 import { Chip, Column, Notice, Page, Row, Screen, Words } from '../src/components/ui';
 import { useSession } from '../src/hooks';
@@ -9,7 +10,7 @@ import { span } from '../src/theme';
 export default function SignInRoute() {
   const { expired, invitation } = useSession();
   return (
-    <Screen>
+    <Screen actions={<SettingsMenu />}>
       <Page>
         <Column gap="wide" style={styles.welcome}>
           <Words role="heading" aria-level={2} size="headline" weight="700">

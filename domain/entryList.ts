@@ -3,6 +3,7 @@
 import { groupBy } from './collections';
 import { requireRow, type RaceDay } from './raceDay';
 import type { Entry, RaceClass, Racer } from './records';
+import { remembered } from './remembered';
 import { bestFirst, byRaceNumber, foldForSearch, rankRacer, searchTerms } from './search';
 import { hasIssue } from './verdicts';
 
@@ -24,9 +25,9 @@ export const ENTRY_FILTERS = {
 
 export type EntryFilter = keyof typeof ENTRY_FILTERS;
 
-export function inPlateOrder(racers: RaceDay['racers']): Racer[] {
-  return [...racers.values()].sort(byRaceNumber);
-}
+export const inPlateOrder = remembered((racers: RaceDay['racers']): readonly Racer[] =>
+  [...racers.values()].sort(byRaceNumber),
+);
 
 export function classesByName(classes: RaceDay['classes']): RaceClass[] {
   const collator = new Intl.Collator('en', { numeric: true });
@@ -35,12 +36,15 @@ export function classesByName(classes: RaceDay['classes']): RaceClass[] {
     .sort((a, b) => collator.compare(a.name, b.name));
 }
 
+// Tables come back from the cache in another order, and a racer's rows must not swap.
+const byId = (a: Entry, b: Entry) => (a.id < b.id ? -1 : 1);
+
 /** The standing entries, in the order of their racers. */
 export function listEntries(racers: readonly Racer[], entries: RaceDay['entries']): Listing[] {
   const byRacer = groupBy(entries.values(), (entry) => entry.racerId);
   const listings: Listing[] = [];
   for (const racer of racers) {
-    for (const entry of byRacer.get(racer.id) ?? []) {
+    for (const entry of byRacer.get(racer.id)?.sort(byId) ?? []) {
       if (!entry.withdrawn) listings.push({ entry, racer });
     }
   }

@@ -2,11 +2,12 @@
 
 import type { Card } from './cards/card';
 import { dateInWords } from './dates';
+import { tally } from './entryList';
 import { entriesOf } from './lineups';
 import { plateAndName } from './names';
 import { requireRow, type RaceDay } from './raceDay';
 import type { Entry, Moto, Presence } from './records';
-import { dotted } from './wording';
+import { counted, dotted } from './wording';
 
 /** "#23 Jo Smith" */
 export function riderLabel(day: RaceDay, entry: Entry): string {
@@ -46,6 +47,12 @@ export function classesLabel(day: RaceDay, racerId: string): string {
       .map(({ classId }) => className(day, classId))
       .sort(),
   );
+}
+
+/** "412 of 600 checked in, 7 issues" */
+export function checkInLabel(entries: Iterable<Entry>): string {
+  const { all, waiting, issues } = tally(entries);
+  return `${all - waiting} of ${all} checked in, ${counted(issues, 'issue')}`;
 }
 
 export function cardLabel({ scannedName, memberNumber, memberExpiry }: Card): string {

@@ -1,6 +1,7 @@
 /** Finding riders by what a volunteer types: a plate, part of a name, a class. */
 
 import type { Racer } from './records';
+import { remembered } from './remembered';
 
 /** Lower case, with accents and apostrophes dropped. */
 export function foldForSearch(text: string): string {
@@ -21,27 +22,12 @@ export function searchTerms(query: string): string[] {
     .filter(Boolean);
 }
 
-interface Searchable {
-  plate: string;
-  /** The plate's digits as a number, so that 7, 07 and 7X stand together. */
-  digits: number;
-  name: string;
-}
-
-const searchables = new WeakMap<Racer, Searchable>();
-
-function searchable(racer: Racer): Searchable {
-  let known = searchables.get(racer);
-  if (!known) {
-    known = {
-      plate: foldForSearch(racer.number),
-      digits: Number(/\d+/.exec(racer.number)?.[0] ?? Number.MAX_SAFE_INTEGER),
-      name: foldForSearch(`${racer.lastName} ${racer.firstName}`),
-    };
-    searchables.set(racer, known);
-  }
-  return known;
-}
+const searchable = remembered((racer: Racer) => ({
+  plate: foldForSearch(racer.number),
+  // The plate's digits as a number, so that 7, 07 and 7X stand together.
+  digits: Number(/\d+/.exec(racer.number)?.[0] ?? Number.MAX_SAFE_INTEGER),
+  name: foldForSearch(`${racer.lastName} ${racer.firstName}`),
+}));
 
 function compareText(a: string, b: string): number {
   return a < b ? -1 : Number(a > b);

@@ -5,6 +5,7 @@ import { className, heatLabel } from './labels';
 import { hasStarted, lineup, raceOrder } from './lineups';
 import { requireRow, type RaceDay } from './raceDay';
 import type { Entry, GatePick, Moto, Racer } from './records';
+import { remembered } from './remembered';
 import { foldForSearch, NO_MATCH, rankRacer, searchTerms } from './search';
 
 /** One drop of the gate. Motos with the same `order` share it. */
@@ -23,11 +24,12 @@ export interface GateRider {
   racer: Racer;
 }
 
-export function gatesOf(day: Pick<RaceDay, 'motos'>): Gate[] {
-  return [...groupBy(raceOrder(day), (moto) => moto.order)].flatMap(([order, motos]) =>
+/** The same table always gives the same gates, so gates can be compared by identity. */
+export const gatesOf = remembered((table: RaceDay['motos']): Gate[] =>
+  [...groupBy(raceOrder({ motos: table }), (moto) => moto.order)].flatMap(([order, motos]) =>
     motos[0] ? { order, lead: motos[0], motos } : [],
-  );
-}
+  ),
+);
 
 export function gateWith(
   gates: readonly Gate[],

@@ -1,3 +1,5 @@
+export { useAccount } from './useAccount';
+export { useActivity } from './useActivity';
 export { useAnnouncement } from './useAnnouncement';
 export { useAppearance } from './useAppearance';
 export { useCamera, type Camera } from './useCamera';
@@ -28,6 +30,7 @@ export { useSettings } from './useSettings';
 export { useShift } from './useShift';
 export { useSignIn, type SignInStep } from './useSignIn';
 export { useStackOptions } from './useStackOptions';
+export { useStaff, type StaffTools } from './useStaff';
 export { useStandings } from './useStandings';
 export { useStayAwake } from './useStayAwake';
 export { useSteadyOrder } from './useSteadyOrder';

@@ -16,12 +16,12 @@ const UNREADABLE = 'Fill the frame with the card, keep glare off it and hold sti
 const NO_READER =
   "Text recognition isn't ready on this device. It may need a signal the first time. Type the card in.";
 
-/** Fetches what the reader needs while the user is still lining a card up. */
-export function useWarmReader(): void {
+/** Fetches what the reader needs before a card is held up. */
+export function useWarmReader(wanted = true): void {
   useEffect(() => {
     // Reading a card reports the same failure, where it can be acted on.
-    warmUpReader().catch(() => {});
-  }, []);
+    if (wanted) warmUpReader().catch(() => {});
+  }, [wanted]);
 }
 
 export function useCardReader(racer: Racer) {

@@ -23,8 +23,7 @@ export function useEntryList() {
     justIn: [] as string[],
   });
 
-  const ordered = useMemo(() => inPlateOrder(racers), [racers]);
-  const all = useMemo(() => listEntries(ordered, entries), [ordered, entries]);
+  const all = useMemo(() => listEntries(inPlateOrder(racers), entries), [racers, entries]);
   const found = useMemo(() => searchEntries(all, classes, query), [all, classes, query]);
 
   return {

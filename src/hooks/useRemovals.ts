@@ -11,9 +11,9 @@ export function useRemovals() {
   const removedFrom = useStore(shift.store, (state) => state.removedFrom);
   const writes = useStore(shift.outbox.store, (state) => state.writes);
   return {
-    removals: Object.entries(removedFrom).map(([eventId, { name }]) => ({
+    removals: Object.entries(removedFrom).map(([eventId, removal]) => ({
       eventId,
-      name,
+      ...removal,
       refused: writes.filter(
         (queued) =>
           queued.eventId === eventId && (isUnsent(queued) || queued.code === 'not_member'),

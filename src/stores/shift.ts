@@ -11,11 +11,17 @@ import { createDrafts } from './drafts';
 import { createEventFeed, type EventFeed } from './eventFeed';
 import { createOutbox } from './outbox';
 
+interface Removal {
+  /** The event's name, where this device knew it. */
+  name?: string;
+  byChoice?: boolean;
+}
+
 interface ShiftState {
   /** Whether the last call, or the network itself, says that the server is out of reach. */
   offline: boolean;
-  /** The events that the user has been removed from, by id, with their names where known. */
-  removedFrom: Record<string, { name?: string }>;
+  /** The events that the user has left or been removed from, by id. */
+  removedFrom: Record<string, Removal>;
 }
 
 export interface ShiftParts {
@@ -85,17 +91,20 @@ export function startShift(parts: ShiftParts) {
   }
 
   /** Wipes what the device holds of an event, apart from the user's own work. */
-  async function forgetEvent(eventId: string): Promise<void> {
+  async function noteRemoval(eventId: string, how: Removal = {}): Promise<void> {
     const feed = feeds.get(eventId);
+    const name = feed?.store.getState().view?.day.event.name;
+    store.setState(({ removedFrom }) => ({
+      removedFrom: { ...removedFrom, [eventId]: { name, ...removedFrom[eventId], ...how } },
+    }));
     feeds.delete(eventId);
     await feed?.close();
     await shelves.cache.clear(`${eventId}/`);
   }
 
-  async function noteRemoval(eventId: string): Promise<void> {
-    const removal = { name: feeds.get(eventId)?.store.getState().view?.day.event.name };
-    store.setState(({ removedFrom }) => ({ removedFrom: { [eventId]: removal, ...removedFrom } }));
-    await forgetEvent(eventId);
+  async function leave(eventId: string): Promise<void> {
+    await call((api) => api.removeMember(eventId, userId), eventId);
+    await noteRemoval(eventId, { byChoice: true });
   }
 
   /** Asks after each cached event that is not listed, so that one lost while closed is wiped too. */
@@ -136,7 +145,7 @@ export function startShift(parts: ShiftParts) {
     feedOf,
     setOffline,
     sendNow: courier.wake,
-    forgetEvent,
+    leave,
     checkUnlisted,
     clearRemoval,
     stop,

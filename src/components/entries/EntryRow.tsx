@@ -54,10 +54,10 @@ export const EntryRow = memo(function EntryRow({
     <Touch
       label={`Check in ${who}`}
       onPress={() => onCheckIn(racer, entry)}
-      style={[styles.checkIn, { backgroundColor: palette.fill, borderColor: palette.fill }]}
+      style={[styles.checkIn, { backgroundColor: palette.indigoWash, borderColor: palette.rule }]}
     >
-      <Icon name="log-in-outline" ink="onFill" />
-      <Words size="caption" weight="600" ink="onFill" centred>
+      <Icon name="log-in-outline" ink="indigo" />
+      <Words size="caption" weight="600" ink="indigo" centred>
         Check in
       </Words>
     </Touch>

@@ -1,11 +1,13 @@
 /** The check-in desk's list. */
 
 import { router } from 'expo-router';
+import { Platform } from 'react-native';
 import { className } from '../../../domain/labels';
-import { useEntryList, useLayout, usePlaces, useRaceDay } from '../../hooks';
+import { useEntryList, useLayout, usePlaces, useRaceDay, useWarmReader } from '../../hooks';
 import { EventScreen } from '../shell/EventScreen';
 import { Guidance, LongList, RoundButton, SearchBox, Segments, Toolbar } from '../ui';
 import { EntryRow, entryRowHeight } from './EntryRow';
+import { NO_ENTRIES } from './statuses';
 
 const FILTERS = [
   { value: 'all', title: 'All' },
@@ -14,11 +16,7 @@ const FILTERS = [
 ] as const;
 
 const NOTHING = {
-  all: {
-    icon: 'clipboard-outline',
-    title: 'No entries yet',
-    body: 'Riders appear here as soon as the desktop program publishes them.',
-  },
+  all: NO_ENTRIES,
   waiting: {
     icon: 'checkmark-done-outline',
     title: 'Everyone is checked in',
@@ -41,6 +39,8 @@ export function RaceEntries() {
   const { query, filter, hasEntries, counts, listings, setQuery, setFilter, checkInRow } =
     useEntryList();
   const places = usePlaces();
+  // Android fetches its text model in the background. A browser's would crowd one bar of signal.
+  useWarmReader(Platform.OS === 'android');
   const { scale, isCramped } = useLayout();
   const rowHeight = entryRowHeight(scale, isCramped);
   const lacking = query.trim() ? 'found' : filter;

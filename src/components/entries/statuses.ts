@@ -22,3 +22,9 @@ export function checkInStatus(checkedIn: boolean): Status {
     ? { icon: 'checkmark-circle', word: 'Checked in', tone: 'green' }
     : { icon: 'ellipse-outline', word: 'Not checked in', tone: 'amber' };
 }
+
+export const NO_ENTRIES = {
+  icon: 'clipboard-outline',
+  title: 'No entries yet',
+  body: 'Riders appear here as soon as the desktop program publishes them.',
+} as const;

@@ -6,12 +6,16 @@ import { Button, Notice } from '../ui';
 
 export function RemovalNotices() {
   const { removals, dismiss } = useRemovals();
-  return removals.map(({ eventId, name, refused }) => (
+  return removals.map(({ eventId, name, byChoice, refused }) => (
     <Notice
       key={eventId}
       tone="amber"
       icon="person-remove-outline"
-      title={name ? `You were removed from ${name}` : 'You are not on the staff of that event'}
+      title={
+        name
+          ? `You ${byChoice ? 'left' : 'were removed from'} ${name}`
+          : 'You are not on the staff of that event'
+      }
       body={`${refused > 0 ? `${counted(refused, 'unsent change was', 'unsent changes were')} refused. ` : ''}To work it, ask the promoter for the join code.`}
     >
       <Button title="Dismiss" look="outlined" onPress={() => dismiss(eventId)} />

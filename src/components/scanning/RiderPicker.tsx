@@ -1,6 +1,6 @@
 /** Finds one rider by typing, starting from any that are already likely. */
 
-import { useMemo, useState } from 'react';
+import { useState } from 'react';
 import { inPlateOrder } from '../../../domain/entryList';
 import { classesLabel } from '../../../domain/labels';
 import { formatName, plateAndName } from '../../../domain/names';
@@ -21,9 +21,11 @@ const MOST_SHOWN = 8;
 export function RiderPicker({ likely = [], warningFor, onPick }: RiderPickerProps) {
   const { day } = useRaceDay();
   const [query, setQuery] = useState('');
-  const racers = useMemo(() => inPlateOrder(day.racers), [day.racers]);
   const terms = searchTerms(query);
-  const found = terms.length > 0 ? bestFirst(racers, (racer) => rankRacer(racer, terms)) : likely;
+  const found =
+    terms.length > 0
+      ? bestFirst(inPlateOrder(day.racers), (racer) => rankRacer(racer, terms))
+      : likely;
 
   return (
     <Column gap="snug">

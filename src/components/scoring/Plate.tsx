@@ -18,6 +18,7 @@ interface PlateProps {
   /** The place, the laps or a flag. */
   note: string;
   showSurname: boolean;
+  size: 'plate' | 'heading';
   onTap?: (entryId: string) => void;
 }
 
@@ -34,6 +35,7 @@ export const Plate = memo(function Plate({
   look,
   note,
   showSurname,
+  size,
   onTap,
 }: PlateProps) {
   const { palette } = useAppearance();
@@ -45,7 +47,7 @@ export const Plate = memo(function Plate({
       onPress={() => onTap?.(entryId)}
       style={[styles.plate, { backgroundColor: palette[ground], borderColor: palette[border] }]}
     >
-      <Words size="plate" weight="700" ink={ink} numberOfLines={1} adjustsFontSizeToFit>
+      <Words size={size} weight="700" ink={ink} numberOfLines={1} adjustsFontSizeToFit>
         {racer.number}
       </Words>
       {showSurname && (
@@ -53,9 +55,11 @@ export const Plate = memo(function Plate({
           {racer.lastName}
         </Words>
       )}
-      <Words size="caption" weight="600" ink={ink} numberOfLines={1}>
-        {note || '\u00a0'}
-      </Words>
+      {note ? (
+        <Words size="caption" weight="600" ink={ink} numberOfLines={1}>
+          {note}
+        </Words>
+      ) : null}
     </Touch>
   );
 });

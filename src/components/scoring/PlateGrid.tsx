@@ -58,6 +58,7 @@ export function PlateGrid({ scoring, byLaps }: PlateGridProps) {
           <Plate
             entryId={entry.id}
             racer={racer}
+            size={columns === 3 ? 'heading' : 'plate'}
             showSurname={twins.has(racer.id)}
             {...(riders.some((rider) => rider.entry.id === entry.id)
               ? { ...stateOf(entry.id), onTap: tap }

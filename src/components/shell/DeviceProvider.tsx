@@ -8,6 +8,7 @@ import { useStore } from 'zustand';
 import { AppearanceContext } from '../../contexts/AppearanceContext';
 import { ClientContext } from '../../contexts/ClientContext';
 import { DeviceContext, type Device } from '../../contexts/storeContexts';
+import { prepareOfflineStart } from '../../services/offlineStart';
 import type { Connect } from '../../services/raceClient';
 import { deviceShelf } from '../../services/shelf';
 import { createDeviceSettings } from '../../stores/deviceSettings';
@@ -42,6 +43,8 @@ export function DeviceProvider({ children }: DeviceProviderProps) {
 
   useEffect(() => {
     void device.session.restore();
+    // Offline, this fails and the worker that is already installed carries on.
+    prepareOfflineStart().catch(() => {});
     return () => void device.session.store.getState().signedIn?.shift.stop();
   }, [device]);
 

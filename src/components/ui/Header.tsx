@@ -1,7 +1,7 @@
 /** The app's one header. Without a title it is the first screen's, with the mark and name. */
 
 import { router, type Href } from 'expo-router';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useAppearance } from '../../hooks/useAppearance';
@@ -26,6 +26,8 @@ export function goBack(parent: Href): void {
 
 export function Header({ title, subtitle, parent = '/', actions }: HeaderProps) {
   const { palette } = useAppearance();
+  // The back button takes the width of the actions, which keeps the title in the centre.
+  const [sideWidth, setSideWidth] = useState<number>(target.standard);
   const { top } = useSafeAreaInsets();
   return (
     <View
@@ -37,7 +39,9 @@ export function Header({ title, subtitle, parent = '/', actions }: HeaderProps) 
       <View style={styles.content}>
         {title ? (
           <>
-            <RoundButton icon="chevron-back" label="Back" onPress={() => goBack(parent)} />
+            <View style={{ minWidth: sideWidth }}>
+              <RoundButton icon="chevron-back" label="Back" onPress={() => goBack(parent)} />
+            </View>
             <Column fill>
               <Words role="heading" size="title" weight="600" numberOfLines={1} centred>
                 {title}
@@ -54,7 +58,12 @@ export function Header({ title, subtitle, parent = '/', actions }: HeaderProps) 
             <Brand />
           </View>
         )}
-        <View style={styles.actions}>{actions}</View>
+        <View
+          style={styles.actions}
+          onLayout={({ nativeEvent }) => setSideWidth(nativeEvent.layout.width || sideWidth)}
+        >
+          {actions}
+        </View>
       </View>
     </View>
   );

@@ -1,6 +1,7 @@
 export { Awaiting } from './Awaiting';
 export { Badge, type Status } from './Badge';
 export { Banner } from './Banner';
+export { Brand } from './Brand';
 export { Button, type ButtonLook } from './Button';
 export { Chip } from './Chip';
 export { Column } from './Column';

@@ -1,0 +1,3 @@
+/** An installed app already starts without a network. */
+
+export async function prepareOfflineStart(): Promise<void> {}
