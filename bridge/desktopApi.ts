@@ -1,7 +1,7 @@
 /** The desktop API, for one event. The bridge reaches the server through nothing else. */
 
 import type { z } from 'zod';
-import { okReply, readReply } from '../domain/api';
+import { okReply, readReply, SERVER_TIME_HEADER } from '../domain/api';
 import * as shapes from '../domain/desktop/api';
 import { MINUTE, SECOND } from '../domain/limits';
 import { Refusal } from '../domain/refusal';
@@ -16,9 +16,13 @@ export type DesktopApi = ReturnType<typeof desktopApi>;
 
 const CALL_TIMEOUT = 10 * SECOND;
 const PUBLISH_TIMEOUT = 2 * MINUTE;
+/** A smaller difference between the clocks may be only the time that a reply took. */
+const CLOCK_SLACK = 5 * SECOND;
 
 /** Each call throws a `Refusal`, whose code is `unavailable` when the server gave no answer. */
 export function desktopApi({ server, key }: DesktopLink, ownEventId: string) {
+  let clockOffset = 0;
+
   async function call<Reply extends z.ZodType>(
     reply: Reply,
     method: string,
@@ -36,6 +40,8 @@ export function desktopApi({ server, key }: DesktopLink, ownEventId: string) {
         body: body && JSON.stringify(body),
         signal: AbortSignal.timeout(path ? CALL_TIMEOUT : PUBLISH_TIMEOUT),
       });
+      const ahead = Number(response.headers.get(SERVER_TIME_HEADER) ?? NaN) - Date.now();
+      clockOffset = Math.abs(ahead) > CLOCK_SLACK ? ahead : 0;
       return readReply(reply, response.ok, await response.json());
     } catch (cause) {
       if (cause instanceof Refusal) throw cause;
@@ -44,6 +50,8 @@ export function desktopApi({ server, key }: DesktopLink, ownEventId: string) {
   }
 
   return {
+    /** How far the server's clock was ahead of this computer's at the last reply. */
+    clockOffset: () => clockOffset,
     publish: (event: shapes.PublishRequest) => call(shapes.publishReply, 'PUT', '', event),
     issuePromoterCode: () => call(shapes.promoterCodeReply, 'POST', '/promoter-code'),
     heartbeat: () => call(shapes.revisionReply, 'POST', '/heartbeat'),

@@ -32,7 +32,7 @@ try {
   const key = await replaceDesktopKey(database, DESKTOP).catch(() =>
     createDesktopKey(database, DESKTOP),
   );
-  const { eventId, joinCode } = await startSampleDesktop({ server, key });
+  const { eventId, joinCode, folder } = await startSampleDesktop({ server, key });
   await hireSampleCrew(database, eventId);
   await workTheMorning(database, server, eventId);
 
@@ -47,6 +47,7 @@ Gatehand is running.
   App        http://localhost:${APP_PORT}
   API        ${server}/api
   Join code  ${joinCode}
+  Bridge     ${folder} (save a change to its lists or line-ups, and the app follows)
   Accounts   ${ROLES.map(emailOf).join('\n             ')}
 
 Sign in with any address. Its code will appear here.

@@ -1,0 +1,98 @@
+/** Notices what the operator has saved, and takes it into the ledger whole or not at all. */
+
+import { checked } from '../../domain/checked';
+import { publishRequest } from '../../domain/desktop/api';
+import { Refusal } from '../../domain/refusal';
+import { saveSettings, storedSettings } from '../folder/eventFile';
+import { FILES } from '../folder/layout';
+import { folderWatch } from '../folder/savedFiles';
+import { byId } from '../ledger/ledger';
+import { publicationOf } from '../ledger/publication';
+import { takeLists } from '../ledger/takeLists';
+import { refusalOf, Unreadable, type Problem } from '../sheets/problems';
+import type { Desk, Question } from './desk';
+import {
+  lineupsQuestion,
+  takeInLineups,
+  type LineupsAnswer,
+  type LineupsReading,
+} from './lineupIntake';
+import { readLists } from './listIntake';
+import { dateQuestion } from './questions';
+
+const NO_LISTS: Problem = {
+  file: FILES.entries,
+  message: 'There is no entry list yet. Save one into this folder as CSV.',
+  refused: true,
+};
+
+export type Intake = ReturnType<typeof openIntake>;
+
+export function openIntake(desk: Desk) {
+  const watch = folderWatch(desk.folder);
+  let refusals: Problem[] = [];
+  let lists: { problems: Problem[]; doubtfulDate?: string } = { problems: [] };
+  let lineups: (LineupsReading & { mark: string; answer?: LineupsAnswer }) | undefined;
+  let overLimit = false;
+
+  function readSettings(): Problem[] {
+    try {
+      desk.settings = { ...desk.settings, ...storedSettings(desk.folder) };
+      return [];
+    } catch (error) {
+      return [refusalOf(FILES.event, error)];
+    }
+  }
+
+  async function read(): Promise<void> {
+    const saved = await watch.look(Boolean(lineups?.answer));
+    if (!saved) return;
+    refusals = [...readSettings(), ...(saved.lists.length === 0 ? [NO_LISTS] : [])];
+    const answer = lineups?.mark === saved.lineupsMark ? lineups.answer : undefined;
+    const reading =
+      (saved.listsChanged || overLimit) &&
+      readLists(saved.lists, desk.book.ledger.lists, desk.settings);
+    if (reading) lists = { problems: reading.problems, doubtfulDate: reading.doubtfulDate };
+
+    try {
+      lineups = desk.book.amend((ledger) => {
+        if (reading)
+          takeLists(ledger, reading.lists, reading.riders, byId(desk.roster?.racers ?? []));
+        const taken = takeInLineups(desk, ledger, saved.lineups, answer);
+        ledger.racedOn &&= desk.settings.date;
+        // The ledger forgets nothing, so it must take nothing that the server would refuse.
+        checked(publishRequest, publicationOf(ledger, desk.settings));
+        return { ...taken, mark: saved.lineupsMark };
+      });
+      overLimit = false;
+      lineups.news.forEach((line) => desk.tell(line));
+    } catch (error) {
+      if (!(error instanceof Refusal)) throw error;
+      overLimit = true;
+      refusals.push(
+        refusalOf(FILES.entries, new Unreadable(`Nothing was taken. ${error.message}`)),
+      );
+    }
+    saved.done();
+  }
+
+  function questions(): Question[] {
+    const untaken = lineups?.taken === false && !lineups.answer ? lineups : undefined;
+    const answerDates = (dates: Desk['settings']['dates']) => {
+      saveSettings(desk.folder, { dates });
+      lists.doubtfulDate = undefined;
+    };
+    return [
+      ...(lists.doubtfulDate ? [dateQuestion(lists.doubtfulDate, answerDates)] : []),
+      ...(untaken ? [lineupsQuestion(untaken, (answer) => (untaken.answer = answer))] : []),
+    ];
+  }
+
+  return {
+    read,
+    questions,
+    problems: () => [...refusals, ...lists.problems, ...(lineups?.problems ?? [])],
+    /** The save of lineups.csv that may be written over, if any may. */
+    takenLineups: () => (lineups?.taken ? lineups.mark : undefined),
+  };
+}
