@@ -79,6 +79,7 @@ export async function cachedEventIds(shelf: Shelf): Promise<string[]> {
 export function dayCache(shelf: Shelf, eventId: string) {
   const headName = `${eventId}/head`;
   const shardName = (shard: number) => `${eventId}/${shard}`;
+  const wipe = () => shelf.clear(`${eventId}/`);
 
   /** Nothing unless every part is there and belongs. The event is then downloaded again. */
   async function load(): Promise<Snapshot | undefined> {
@@ -115,10 +116,10 @@ export function dayCache(shelf: Shelf, eventId: string) {
         [headName]: { ...place, event: day.event, shardCursors },
       });
     } catch (error) {
-      await shelf.clear(`${eventId}/`);
+      await wipe();
       throw error;
     }
   }
 
-  return { load, save };
+  return { load, save, wipe };
 }

@@ -80,7 +80,11 @@ export function createEventFeed({ eventId, userId, outbox, shelf, clock, newId, 
     if (latest === held && store.getState().uncached) return;
     const step =
       held && !reply.whole ? { from: held.cursor, changes: reply.changes ?? {} } : undefined;
-    await nextOnShelf(() => cache.save(latest, step)).then(
+    await nextOnShelf(async () => {
+      // The staff list and the activity are kept beside the event, and go with the role.
+      if (held && held.role !== latest.role) await cache.wipe();
+      await cache.save(latest, step);
+    }).then(
       () => store.setState({ uncached: false }),
       () => store.setState({ uncached: true }),
     );
