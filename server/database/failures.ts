@@ -10,6 +10,15 @@ const NAMED_BY_DEVICES = ['results', 'lost_edits'];
 // Connection, login, missing database, rollback, resources, lock, shutdown, I/O, read-only standby.
 const PASSING = /^(08|28|3D|40|53|55|57|58|25006|25P03)/;
 
+/** When a migration lacks a privilege, PostgreSQL doesn't say which would do. */
+export function explainStartFailure(failure: unknown): never {
+  if (!(failure instanceof pg.DatabaseError) || failure.code !== INSUFFICIENT_PRIVILEGE)
+    throw failure;
+  throw new Error(
+    `${failure.message}\nThe user in DATABASE_URL must own the database, and either have CREATEROLE or be granted the roles gatehand_race and gatehand_door.`,
+  );
+}
+
 export function explainFailure(failure: unknown): never {
   if (failure instanceof pg.DatabaseError && !PASSING.test(failure.code ?? '')) {
     if (failure.code === RAISED_BY_REFUSE) {

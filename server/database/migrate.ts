@@ -3,6 +3,7 @@
 import { runner } from 'node-pg-migrate';
 import pg from 'pg';
 import { MIGRATIONS_FOLDER } from '../folders';
+import { explainStartFailure } from './failures';
 import { loadPermissions } from './loadPermissions';
 
 export async function migrate(connectionString: string): Promise<void> {
@@ -17,7 +18,7 @@ export async function migrate(connectionString: string): Promise<void> {
       singleTransaction: true,
       advisoryLockMode: 'wait',
       log: () => {},
-    });
+    }).catch(explainStartFailure);
     await loadPermissions(client);
   } finally {
     await client.end();

@@ -1,10 +1,11 @@
-import { afterAll, beforeAll, expect, test } from 'vitest';
+import { afterAll, beforeAll, expect, onTestFinished, test } from 'vitest';
 import { lineup } from '../../domain/lineups';
 import { signIn } from '../support/crew';
 import { holdCommits, holdEvent } from '../support/holdUp';
 import { outcomes } from '../support/outcomes';
 import { smallEventWith } from '../support/smallEvent';
 import { openTrack } from '../support/track';
+import { transferOf } from '../support/transferOf';
 
 let track;
 
@@ -23,19 +24,22 @@ async function neckAndNeck(hold, calls) {
   return outcomes(underWay);
 }
 
-test('two transfers for the 40th gate seat exactly one rider', async () => {
+test('transfers for the 40th gate, through two servers, seat exactly one rider', async () => {
+  const twin = await openTrack({ testDatabase: { url: track.databaseUrl, drop() {} } });
+  onTestFinished(twin.close);
   const { eventId, hire, idOf } = await track.publish(
     smallEventWith({ entries: { 'full-200': { withdrawn: true } } }),
   );
-  const desks = [await hire('checkin'), await hire('checkin')];
-  const input = { classId: idOf('classes', 'full') };
-  const transfers = ['open-7', 'open-41'].map(
-    (entry, index) => () => desks[index].write('transferClass', idOf('entries', entry), input),
-  );
+  const [desk, otherDesk] = [await hire('checkin'), await hire('checkin')];
+  const transfer =
+    ({ origin }, { token }, entry) =>
+    () =>
+      track.connect({ server: origin, token }).send(transferOf(idOf, entry, 'full'));
+  const transfers = [transfer(track, desk, 'open-7'), transfer(twin, otherDesk, 'open-41')];
 
   const hold = await holdEvent(track, eventId);
   expect(await neckAndNeck(hold, transfers)).toEqual({ ok: 1, gate_full: 1 });
-  const day = await desks[0].day(eventId);
+  const day = await desk.day(eventId);
   const riders = (moto) => lineup(day, idOf('motos', moto)).length;
   expect(['full-m1', 'full-m2', 'open-m1'].map(riders)).toEqual([40, 40, 9]);
 });

@@ -1,8 +1,8 @@
-import { randomUUID } from 'node:crypto';
 import { afterAll, beforeAll, describe, expect, test, vi } from 'vitest';
 import { Unreachable } from '../../src/services/raceClient';
 import { holdCommits, holdEvent, PATIENTLY } from '../support/holdUp';
 import { openTrack } from '../support/track';
+import { transferOf } from '../support/transferOf';
 import { CONNECTION_NAME, startServer } from './serverProcess';
 
 // The class, two picks dropped and two added.
@@ -18,13 +18,7 @@ async function stuckTransfer(hold) {
   const server = await startServer({ DATABASE_URL: track.databaseUrl });
   const { eventId, hire, idOf, desktop } = await track.publish();
   const desk = await hire('checkin');
-  const write = {
-    kind: 'transferClass',
-    id: randomUUID(),
-    at: track.now().toISOString(),
-    targetId: idOf('entries', 'open-7'),
-    input: { classId: idOf('classes', 'vet') },
-  };
+  const write = transferOf(idOf, 'open-7', 'vet');
   const sendTo = (process) => process.clientFor(desk).send(write);
   const { untilWaiting, release } = await hold(eventId);
   const answer = sendTo(server).catch((error) => error);

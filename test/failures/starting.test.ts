@@ -4,6 +4,7 @@ import { applyChanges, emptyDay } from '../../domain/raceDay';
 import { THROTTLES } from '../../server/accounts/throttles';
 import { refused } from '../contract/worlds';
 import { uniqueEmail } from '../support/crew';
+import { createOwnedDatabase } from '../support/databaseUsers';
 import { createTestDatabase, openTrack } from '../support/track';
 import { openPostOffice } from './postOffice';
 import { spawnServer, startServer } from './serverProcess';
@@ -50,6 +51,12 @@ test('it refuses to start without its settings, and names each', async () => {
   const server = spawnServer({ DATABASE_URL: '', SMTP_URL: '', MAIL_FROM: '', PORT: '70000' });
   expect(await server.ended).toBe(1);
   expect(server.output).toMatch(/Set DATABASE_URL.*\nSet SMTP_URL.*\nSet MAIL_FROM.*\nPORT must/);
+});
+
+test('an owner who may not create roles is told what to ask for', async () => {
+  const { url, drop } = await createOwnedDatabase();
+  onTestFinished(drop);
+  await expect(startServer({ DATABASE_URL: url })).rejects.toThrow('CREATEROLE');
 });
 
 test('a blank HOST means loopback, as an unset one does', async () => {

@@ -9,7 +9,9 @@ import { createTestDatabase, openTrack } from './track';
 export async function createOwnedDatabase(attributes = '') {
   const { name, url, drop } = await createTestDatabase();
   const password = randomUUID();
-  await onServer(`create role ${name} login password '${password}' ${attributes}`);
+  await onServer(
+    `create role ${name} login password '${password}' role current_user ${attributes}`,
+  );
   await onServer(`alter database ${name} owner to ${name}`);
   return {
     name,
