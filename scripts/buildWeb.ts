@@ -5,6 +5,7 @@ import { join } from 'node:path';
 import { gzipSync } from 'node:zlib';
 import { generateSW } from 'workbox-build';
 import { runExpo } from './expo';
+import { checkExport } from './shippedSources';
 
 const COMPRESSIBLE = /\.(js|json|html|ttf|wasm)$/;
 
@@ -28,7 +29,8 @@ export async function writeServiceWorker(folder: string): Promise<void> {
 }
 
 export async function buildWeb(folder: string): Promise<void> {
-  await runExpo(['export', '--platform', 'web', '--output-dir', folder]);
+  await runExpo(['export', '--platform', 'web', '--source-maps', '--output-dir', folder]);
+  await checkExport(folder);
   await writeServiceWorker(folder);
 
   const files = await readdir(folder, { recursive: true });

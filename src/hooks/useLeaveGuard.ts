@@ -3,13 +3,13 @@
 import { useNavigation } from 'expo-router';
 import { usePreventRemove, type NavigationAction } from 'expo-router/react-navigation';
 import { useEffect, useState } from 'react';
-import { askBeforeClosing } from '../services/closingTab';
+import { guardPage } from '../services/leavingPage';
 
 export function useLeaveGuard(unsaved: boolean) {
   const navigation = useNavigation();
   const [wayOut, setWayOut] = useState<NavigationAction>();
   usePreventRemove(unsaved, ({ data }) => setWayOut(data.action));
-  useEffect(() => (unsaved ? askBeforeClosing() : undefined), [unsaved]);
+  useEffect(() => (unsaved ? guardPage(navigation.goBack) : undefined), [unsaved, navigation]);
   return {
     asking: wayOut !== undefined,
     stay: () => setWayOut(undefined),

@@ -11,3 +11,8 @@ export function readVault(): Promise<string | null> {
 export function writeVault(secret: string | null): Promise<void> {
   return secret === null ? SecureStore.deleteItemAsync(KEY) : SecureStore.setItemAsync(KEY, secret);
 }
+
+/** Only this app writes to its keychain entry. */
+export function onVaultChange(_listener: () => void): () => void {
+  return () => {};
+}

@@ -10,3 +10,10 @@ export async function writeVault(secret: string | null): Promise<void> {
   if (secret === null) localStorage.removeItem(KEY);
   else localStorage.setItem(KEY, secret);
 }
+
+/** Tells when another tab has signed in or out. */
+export function onVaultChange(listener: () => void): () => void {
+  const onStorage = ({ key }: StorageEvent) => key === KEY && listener();
+  window.addEventListener('storage', onStorage);
+  return () => window.removeEventListener('storage', onStorage);
+}

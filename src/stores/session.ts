@@ -4,11 +4,12 @@ import { z } from 'zod';
 import { createStore } from 'zustand/vanilla';
 import { sessionReply } from '../../domain/api';
 import type { User } from '../../domain/records';
+import { inTurn } from '../services/inTurn';
 import { newId } from '../services/newId';
 import type { Connect } from '../services/raceClient';
 import { serverClock } from '../services/serverClock';
 import { seal, unseal, type DeviceStorage } from '../services/shelf';
-import { readVault, writeVault } from '../services/vault';
+import { onVaultChange, readVault, writeVault } from '../services/vault';
 import type { SettingsStore } from './deviceSettings';
 import { startShift, type Shift } from './shift';
 
@@ -35,6 +36,7 @@ async function readStored(): Promise<StoredSession | undefined> {
 
 export function createSession(connect: Connect, storage: DeviceStorage, settings: SettingsStore) {
   const store = createStore<SessionState>(() => ({ restored: false, expired: false }));
+  const next = inTurn();
 
   async function begin(session: StoredSession): Promise<void> {
     const shift = startShift({
@@ -71,15 +73,30 @@ export function createSession(connect: Connect, storage: DeviceStorage, settings
     await signedIn.shift.shelves.cache.clear();
   }
 
+  /** Browser tabs share one session, so signing out in one signs them all out. */
+  function followVault(): Promise<void> {
+    return next(async () => {
+      const stored = await readStored();
+      if (stored && stored.token === store.getState().signedIn?.token) return;
+      await end({ expired: false });
+      if (stored) await begin(stored);
+      else store.setState({ restored: true });
+    });
+  }
+
   return {
     store,
 
     holdInvitation: (invitation?: string) => store.setState({ invitation }),
 
-    async restore(): Promise<void> {
-      const [stored] = await Promise.all([readStored(), settings.load()]);
-      if (stored) await begin(stored);
-      else store.setState({ restored: true });
+    /** Restores the stored session and keeps in step with it, until the result is called. */
+    start(): () => void {
+      void next(settings.load).then(followVault);
+      const stopWatching = onVaultChange(followVault);
+      return () => {
+        stopWatching();
+        void store.getState().signedIn?.shift.stop();
+      };
     },
 
     async signIn(session: StoredSession): Promise<void> {

@@ -100,6 +100,7 @@ export function startShift(parts: ShiftParts) {
     feeds.delete(eventId);
     await feed?.close();
     await shelves.cache.clear(`${eventId}/`);
+    await outbox.remove((queued) => queued.eventId === eventId && queued.state === 'sent');
   }
 
   async function leave(eventId: string): Promise<void> {

@@ -15,6 +15,18 @@ jest.mock('expo-secure-store', () => {
   };
 });
 
-// The router's test library replaces Reanimated with a partial mock, so it is loaded first.
-jest.requireActual('expo-router/testing-library');
-jest.doMock('react-native-reanimated', () => jest.requireActual('react-native-reanimated'));
+jest.mock('expo-camera', () => jest.requireActual('../fakes/phoneCamera').cameraModule);
+jest.mock('expo-text-extractor', () => jest.requireActual('../fakes/phoneCamera').textModule);
+jest.mock('expo-file-system', () => jest.requireActual('../fakes/phoneCamera').fileModule);
+jest.mock('expo-keep-awake', () => ({
+  activateKeepAwakeAsync: jest.fn(async () => {}),
+  deactivateKeepAwake: jest.fn(async () => {}),
+}));
+
+const core = jest.requireMock('expo-modules-core');
+const findNativeModule = core.requireOptionalNativeModule;
+core.requireOptionalNativeModule = (name) =>
+  name === 'ExpoTextExtractor' ? {} : findNativeModule(name);
+
+// The router's test library swaps Reanimated for this partial mock. The real one runs under Jest.
+jest.mock('react-native-reanimated/mock', () => jest.requireActual('react-native-reanimated'));

@@ -6,10 +6,12 @@ import { ClientContext } from '../../src/contexts/ClientContext';
 import { seal } from '../../src/services/shelf';
 import { writeVault } from '../../src/services/vault';
 import { MemoryTrack } from '../fakes/MemoryTrack';
+import { lens } from '../fakes/phoneCamera';
 
 beforeEach(async () => {
   await AsyncStorage.clear();
   await writeVault(null);
+  lens.allowed = false;
 });
 
 /** The router's test library runs on fake timers. */

@@ -1,5 +1,6 @@
 /** The event's front page, with the tiles of the user's role. */
 
+import { router } from 'expo-router';
 import { dateInWords } from '../../../domain/dates';
 import { can, ROLE_LABELS } from '../../../domain/permissions';
 import { dotted } from '../../../domain/wording';
@@ -7,29 +8,14 @@ import { usePlaces, useRaceDay } from '../../hooks';
 import { AccountMenu } from '../account/AccountMenu';
 import { SettingsMenu } from '../account/SettingsMenu';
 import { EventScreen } from '../shell/EventScreen';
-import { Badge, Column, Page, Row, SectionLabel, Words } from '../ui';
+import { Badge, Button, Column, Page, Row, Words } from '../ui';
 import { HomeTile } from './HomeTile';
-import { OVERSIGHT, TOOLS, type Tile } from './homeTiles';
+import { TILES } from './homeTiles';
 
 export function Home() {
   const { day, role } = useRaceDay();
   const places = usePlaces();
 
-  function tilesFor(tiles: Tile[]) {
-    return tiles
-      .filter(({ needs }) => can(role, needs))
-      .map(({ title, icon, place, summary }) => (
-        <HomeTile
-          key={title}
-          title={title}
-          icon={icon}
-          summary={summary(day)}
-          href={places[place]}
-        />
-      ));
-  }
-
-  const oversight = tilesFor(OVERSIGHT);
   const menus = (
     <>
       <AccountMenu event={day.event} />
@@ -48,9 +34,35 @@ export function Home() {
             <Badge tone="indigo" icon="person-outline" word={ROLE_LABELS[role]} />
           </Row>
         </Column>
-        <Row wrap>{tilesFor(TOOLS)}</Row>
-        {oversight.length > 0 && <SectionLabel title="The day so far" />}
-        <Row wrap>{oversight}</Row>
+        <Row wrap>
+          {TILES.filter(({ needs }) => can(role, needs)).map(({ title, icon, place, summary }) => (
+            <HomeTile
+              key={title}
+              title={title}
+              icon={icon}
+              summary={summary(day)}
+              href={places[place]}
+            />
+          ))}
+        </Row>
+        {can(role, 'oversee') && (
+          <Row wrap>
+            <Button
+              grow
+              look="outlined"
+              icon="bar-chart-outline"
+              title="Check-in Progress"
+              onPress={() => router.push(places.progress)}
+            />
+            <Button
+              grow
+              look="outlined"
+              icon="pulse-outline"
+              title="Activity"
+              onPress={() => router.push(places.activity)}
+            />
+          </Row>
+        )}
       </Page>
     </EventScreen>
   );

@@ -8,11 +8,11 @@ import { gateClasses, gatesAfter, gatesOf, gateWith } from '../../../domain/stag
 import { counted } from '../../../domain/wording';
 import type { IconName } from '../ui';
 
-export interface Tile {
+interface Tile {
   title: string;
   icon: IconName;
   needs: Ability;
-  place: 'entries' | 'staging' | 'announcer' | 'scoring' | 'staff' | 'progress' | 'activity';
+  place: 'entries' | 'staging' | 'announcer' | 'scoring' | 'staff';
   summary: (day: RaceDay) => string;
 }
 
@@ -33,7 +33,7 @@ function resultsSoFar({ results }: RaceDay): string {
   return `${counted(count('accepted'), 'result')} accepted, ${count('submitted')} waiting`;
 }
 
-export const TOOLS: Tile[] = [
+export const TILES: Tile[] = [
   {
     title: 'Race Entries',
     icon: 'clipboard-outline',
@@ -68,22 +68,5 @@ export const TOOLS: Tile[] = [
     needs: 'manageStaff',
     place: 'staff',
     summary: () => 'Join code, members and roles',
-  },
-];
-
-export const OVERSIGHT: Tile[] = [
-  {
-    title: 'Check-in Progress',
-    icon: 'bar-chart-outline',
-    needs: 'oversee',
-    place: 'progress',
-    summary: () => 'Class by class',
-  },
-  {
-    title: 'Activity',
-    icon: 'pulse-outline',
-    needs: 'oversee',
-    place: 'activity',
-    summary: () => 'Who changed what',
   },
 ];

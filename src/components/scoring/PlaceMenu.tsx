@@ -45,6 +45,7 @@ export function PlaceMenu({
             <Chip
               key={to}
               title={finishLabel({ place: to, flag: 'finished' })}
+              label={`Insert at place ${to}`}
               chosen={to === place}
               onPress={() => finishWith({ kind: 'insert', id, place: to })}
             />

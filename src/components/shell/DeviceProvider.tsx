@@ -42,10 +42,9 @@ export function DeviceProvider({ children }: DeviceProviderProps) {
   );
 
   useEffect(() => {
-    void device.session.restore();
     // Offline, this fails and the worker that is already installed carries on.
     prepareOfflineStart().catch(() => {});
-    return () => void device.session.store.getState().signedIn?.shift.stop();
+    return device.session.start();
   }, [device]);
 
   return (

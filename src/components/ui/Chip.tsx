@@ -9,12 +9,13 @@ import { Words } from './Words';
 
 interface ChipProps {
   title: string;
+  label?: string;
   icon?: IconName;
   chosen?: boolean;
   onPress?: () => void;
 }
 
-export function Chip({ title, icon, chosen, onPress }: ChipProps) {
+export function Chip({ title, label = title, icon, chosen, onPress }: ChipProps) {
   const { palette } = useAppearance();
   const ink = chosen ? 'onFill' : 'indigo';
   const look = [
@@ -31,7 +32,7 @@ export function Chip({ title, icon, chosen, onPress }: ChipProps) {
   );
   if (!onPress) return <View style={look}>{content}</View>;
   return (
-    <Touch label={title} onPress={onPress} style={[look, styles.tappable]}>
+    <Touch label={label} onPress={onPress} style={[look, styles.tappable]}>
       {content}
     </Touch>
   );

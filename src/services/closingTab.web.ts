@@ -1,7 +1,0 @@
-/** Has the browser ask before the tab is closed or reloaded, until the result is called. */
-
-export function askBeforeClosing(): () => void {
-  const ask = (event: BeforeUnloadEvent) => event.preventDefault();
-  window.addEventListener('beforeunload', ask);
-  return () => window.removeEventListener('beforeunload', ask);
-}
