@@ -38,7 +38,7 @@ export async function one<Row>(rows: Promise<Row[]>): Promise<Row> {
   return row;
 }
 
-export function openDatabase(connectionString: string): Database {
+export function openPool(connectionString: string): pg.Pool {
   const pool = new pg.Pool({
     connectionString,
     max: POOL_SIZE,
@@ -55,7 +55,11 @@ export function openDatabase(connectionString: string): Database {
         set idle_in_transaction_session_timeout = '60s'`);
     },
   });
-  pool.on('error', () => {});
+  return pool.on('error', () => {});
+}
+
+export function openDatabase(connectionString: string): Database {
+  const pool = openPool(connectionString);
 
   async function transaction<Result>(work: (tx: Transaction) => Promise<Result>) {
     const client = await pool.connect().catch(explainFailure);
