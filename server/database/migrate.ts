@@ -5,6 +5,7 @@ import pg from 'pg';
 import { MIGRATIONS_FOLDER } from '../folders';
 import { explainStartFailure } from './failures';
 import { loadPermissions } from './loadPermissions';
+import { loadRoutines } from './loadRoutines';
 
 export async function migrate(connectionString: string): Promise<void> {
   const client = new pg.Client({ connectionString });
@@ -20,6 +21,7 @@ export async function migrate(connectionString: string): Promise<void> {
       log: () => {},
     }).catch(explainStartFailure);
     await loadPermissions(client);
+    await loadRoutines(client);
   } finally {
     await client.end();
   }

@@ -1,57 +1,77 @@
 /** Stores the row changes that a rule of the domain gave. The triggers check and log them. */
 
 import type { Changes, RaceDay } from '../../domain/raceDay';
-import type { Transaction } from './database';
-import { snakeCase, STORED_TABLES } from './tables';
+import { snakeCase, STORED_TABLES, type StoredTable } from './tables';
 
 type Row = { id: string } & Record<string, unknown>;
 
-const WRITERS = STORED_TABLES.map((table) => {
-  const pairs = ['id', ...table.fields].map((field) => [field, snakeCase(field)] as const);
-  const columns = table.fields.map((field) => `"${snakeCase(field)}"`);
-  const given = `jsonb_populate_recordset(null::${table.name}, $2)`;
-  return {
-    ...table,
-    encode: (rows: Row[]) =>
-      JSON.stringify(
-        rows.map((row) => Object.fromEntries(pairs.map(([field, name]) => [name, row[field]]))),
-      ),
-    insert: `insert into ${table.name} (event_id, id, ${columns}) select $1, id, ${columns} from ${given}`,
-    update: `
-      update ${table.name} t set ${columns.map((name) => `${name} = given.${name}`)}
-      from ${given} given where t.id = given.id and t.id = any ($3) and t.event_id = $1`,
-  };
-});
+interface Step {
+  name: string;
+  /** `$1` is the event's id, and `given` is SQL for the JSON that `listFor` gave. */
+  sql(given: string): string;
+  listFor(before: RaceDay, changes: Changes): unknown[] | undefined;
+}
+
+function stepsFor({ records, name, fields }: StoredTable): Step[] {
+  const pairs = ['id', ...fields].map((field) => [field, snakeCase(field)] as const);
+  const columns = fields.map((field) => `"${snakeCase(field)}"`);
+  const rowsIn = (given: string) => `jsonb_populate_recordset(null::${name}, ${given}) given`;
+  const rowsWhere =
+    (test: (was: Row | undefined, row: Row) => unknown): Step['listFor'] =>
+    (before, changes) =>
+      (changes[records] as Row[] | undefined)
+        ?.filter((row) => test(before[records].get(row.id) as Row | undefined, row))
+        .map((row) => Object.fromEntries(pairs.map(([field, column]) => [column, row[field]])));
+
+  return [
+    {
+      name: `add ${name}`,
+      sql: (given) =>
+        `insert into ${name} (event_id, id, ${columns}) select $1, id, ${columns} from ${rowsIn(given)}`,
+      listFor: rowsWhere((was) => !was),
+    },
+    {
+      name: `alter ${name}`,
+      // `is true` keeps the planner from walking the whole event to find one row.
+      sql: (given) => `
+        update ${name} t set ${columns.map((column) => `${column} = given.${column}`)}
+        from ${rowsIn(given)} where t.id = given.id and (t.event_id = $1) is true`,
+      listFor: rowsWhere((was, row) => was && fields.some((field) => was[field] !== row[field])),
+    },
+  ];
+}
+
+const STEPS: Step[] = [
+  ...STORED_TABLES.flatMap(stepsFor),
+  {
+    name: 'drop picks',
+    sql: (given) => `
+      delete from picks
+      where id = any (array(select jsonb_array_elements_text(${given}))) and (event_id = $1) is true`,
+    listFor: (_before, { droppedPicks }) => droppedPicks,
+  },
+  {
+    name: 'alter event',
+    sql: (given) => `
+      update events set name = given.name, date = given.date, track = given.track, current_moto_id = "currentMotoId"
+      from jsonb_to_recordset(${given}) given (name text, date date, track text, "currentMotoId" text)
+      where id = $1`,
+    listFor: (_before, { event }) => event && [event],
+  },
+];
+
+/** Takes the event's id and `encodeChanges` as JSON. It runs as its caller, under row security. */
+export const SAVE_CHANGES = `
+  create or replace function save_changes(text, jsonb) returns void language plpgsql as $$ begin
+    ${STEPS.map(({ name, sql }) => `if $2 ? '${name}' then ${sql(`$2 -> '${name}'`)}; end if;`).join('\n')}
+  end $$`;
 
 /** `before` must hold every stored row that `changes` replaces. */
-export function saveChanges(tx: Transaction, before: RaceDay, changes: Changes): void {
-  const eventId = before.event.id;
-
-  for (const writer of WRITERS) {
-    const stored = before[writer.records] as ReadonlyMap<string, Row>;
-    const rows = (changes[writer.records] ?? []) as Row[];
-    const added = rows.filter((row) => !stored.has(row.id));
-    const altered = rows.filter((row) => {
-      const was = stored.get(row.id);
-      return was && writer.fields.some((field) => was[field] !== row[field]);
-    });
-    if (added.length > 0) tx.send(writer.insert, [eventId, writer.encode(added)]);
-    if (altered.length > 0) {
-      tx.send(writer.update, [eventId, writer.encode(altered), altered.map((row) => row.id)]);
-    }
+export function encodeChanges(before: RaceDay, changes: Changes): Record<string, unknown[]> {
+  const encoded: Record<string, unknown[]> = {};
+  for (const step of STEPS) {
+    const list = step.listFor(before, changes);
+    if (list?.length) encoded[step.name] = list;
   }
-
-  if (changes.droppedPicks?.length) {
-    tx.send('delete from picks where event_id = $1 and id = any ($2)', [
-      eventId,
-      changes.droppedPicks,
-    ]);
-  }
-  if (changes.event) {
-    const { name, date, track, currentMotoId } = changes.event;
-    tx.send(
-      'update events set name = $2, date = $3, track = $4, current_moto_id = $5 where id = $1',
-      [eventId, name, date, track, currentMotoId],
-    );
-  }
+  return encoded;
 }

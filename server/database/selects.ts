@@ -27,7 +27,7 @@ function selectRecords(records: TableName, condition: string, { stamps = false }
 
 /** A query's rows as one JSON array. Unlike `json_agg`, this puts no spaces between them. */
 function jsonArray(query: string): string {
-  return `array_to_json(array(select found from (${query}) found))`;
+  return `array_to_json(array(select listed from (${query}) listed))`;
 }
 
 /** SQL expressions as one JSON object, under their keys. */

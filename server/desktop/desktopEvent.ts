@@ -12,19 +12,16 @@ import type { RaceEvent } from '../../domain/records';
 import { Refusal } from '../../domain/refusal';
 import { asDesktop, type Caller } from '../database/actors';
 import { one, type Transaction } from '../database/database';
-import { saveChanges } from '../database/saveChanges';
+import { encodeChanges } from '../database/saveChanges';
 import { EVENT_COLUMNS } from '../database/selects';
-import { hashOf } from '../secrets';
+import { derivedId, idsIn } from './derivedIds';
+
+export { derivedId };
 
 export interface DesktopEvent {
   tx: Transaction;
   event: RaceEvent;
   idOf: IdOf;
-}
-
-/** Derived, so that publishing again, even into a restored database, gives the same ids. */
-export function derivedId(...parts: string[]): string {
-  return hashOf(JSON.stringify(parts)).toString('base64url', 0, 9);
 }
 
 /** Locks the event. Every call from the desktop counts as a heartbeat. */
@@ -38,7 +35,7 @@ export async function enterEvent(
     [eventId, now],
   );
   if (!event) throw new Refusal('not_found', 'This desktop has not published that event.');
-  return { tx, event, idOf: (table, desktopId) => derivedId(eventId, table, desktopId) };
+  return { tx, event, idOf: idsIn(eventId) };
 }
 
 export function inDesktopEvent<Result>(
@@ -62,7 +59,8 @@ export function currentRevision({ tx, event }: DesktopEvent): Promise<{ revision
 }
 
 export function saveDay(entered: DesktopEvent, before: RaceDay, changes: Changes) {
-  saveChanges(entered.tx, before, changes);
+  const encoded = JSON.stringify(encodeChanges(before, changes));
+  entered.tx.send('select save_changes($1, $2)', [entered.event.id, encoded]);
   return currentRevision(entered);
 }
 

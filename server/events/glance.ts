@@ -1,39 +1,57 @@
 /** The one statement that every read of an event starts with, and all that an unchanged poll costs. */
 
+import { setImmediate } from 'node:timers';
+import DataLoader from 'dataloader';
 import type { Role } from '../../domain/records';
 import { notMember } from '../../domain/refusal';
-import type { Caller } from '../database/actors';
-import { one } from '../database/database';
+import { asUser, type Caller } from '../database/actors';
+import { perDatabase } from '../database/database';
 import { hashOf } from '../secrets';
 
-export interface Glance {
+/** All that a read of an event depends on, apart from what it asks for. */
+export interface Vantage {
   role: Role;
   revision: number;
   /** Changes when the database is restarted or restored. */
   lineage: string;
+}
+
+export interface Glance extends Vantage {
   lastDesktopSync: string;
 }
 
+type Sight = { signedIn: boolean } & (Glance | { role: null });
+
+/** Polls that arrive together share a statement. None is answered by one that began before it. */
+const lookout = perDatabase(
+  (database) =>
+    new DataLoader<{ caller: Caller; eventId: string }, Sight>(
+      (polls) =>
+        database.query<Sight>('select * from glance_at_events($1, $2, $3)', [
+          polls.map(({ caller }) => hashOf(caller.bearer).toString('hex')),
+          polls.map(({ eventId }) => eventId),
+          polls.at(-1)?.caller.now,
+        ]),
+      { cache: false, maxBatchSize: 100, batchScheduleFn: setImmediate },
+    ),
+);
+
 export async function glanceAt(caller: Caller, eventId: string): Promise<Glance> {
-  const glance = await one(
-    caller.database.query<Glance | { role: null }>('select * from glance_at_event($1, $2, $3)', [
-      hashOf(caller.bearer),
-      caller.now,
-      eventId,
-    ]),
-  );
-  if (glance.role === null) throw notMember();
-  return glance;
+  const sight = await lookout(caller.database).load({ caller, eventId });
+  // An ended session must not fail the polls that it came with, so it is refused on its own.
+  if (!sight.signedIn) await asUser(caller, async () => {});
+  if (sight.role === null) throw notMember();
+  return sight;
 }
 
 /** Names what a reader holds: this history of the event, up to this revision, as this role sees it. */
-export function cursorOf({ lineage, role, revision }: Glance): string {
+export function cursorOf({ lineage, role, revision }: Vantage): string {
   return `${lineage}.${role}.${revision}`;
 }
 
 /** The revision that a cursor has reached, or nothing when its holder must read everything again. */
-export function revisionHeld(cursor: string | undefined, glance: Glance): number | undefined {
+export function revisionHeld(cursor: string | undefined, now: Vantage): number | undefined {
   const revision = Number(/\d+$/.exec(cursor ?? '')?.[0]);
-  const usable = revision <= glance.revision && cursor === cursorOf({ ...glance, revision });
+  const usable = revision <= now.revision && cursor === cursorOf({ ...now, revision });
   return usable ? revision : undefined;
 }

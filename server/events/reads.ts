@@ -1,9 +1,8 @@
 /** An event's records as JSON text. Each read is one statement, so it is of one revision. */
 
-import type { DayReply } from '../../domain/api';
 import { notFound, TABLE_NAMES } from '../../domain/raceDay';
 import { notMember } from '../../domain/refusal';
-import { asUser, type Caller } from '../database/actors';
+import type { Caller } from '../database/actors';
 import {
   EVENT_COLUMNS,
   IN_EVENT,
@@ -11,15 +10,21 @@ import {
   recordLists,
   type Conditions,
 } from '../database/selects';
-import { cursorOf, glanceAt, revisionHeld } from './glance';
+import { hashOf } from '../secrets';
+import type { Vantage } from './glance';
 
-export interface Reading {
-  revision: number;
+export interface Reading extends Vantage {
   json: string;
 }
 
+/**
+ * `$2` and `$3` name the actor. The event is looked up only once that has given its row, and were
+ * it ever looked up sooner, row security would find no actor and show nothing.
+ */
 function reading(members: Record<string, string>, known = 'true'): string {
-  return `select revision, ${jsonObject(members)}::text as json, ${known} as known from events where id = $1`;
+  return `select seen.* from act_as_user($2, $3) actor, lateral (
+    select revision, role_in(id) as role, lineage(), ${jsonObject(members)}::text as json, ${known} as known
+    from events where id = $1 and actor is not null offset 0) seen`;
 }
 
 function list(conditions: Conditions, known?: string): string {
@@ -30,7 +35,7 @@ function everyTable(condition: string): Conditions {
   return Object.fromEntries(TABLE_NAMES.map((name) => [name, condition]));
 }
 
-const CHANGED = `${IN_EVENT} and t.revision > $2`;
+const CHANGED = `${IN_EVENT} and t.revision > $4`;
 const STANDING = `${IN_EVENT} and not t.withdrawn`;
 const RIDING = 't.entry_id not in (select id from entries where event_id = $1 and withdrawn)';
 const EVENT = `(select row_to_json(event) from (select ${EVENT_COLUMNS}) event)`;
@@ -48,8 +53,8 @@ const READS = {
       order by t.moto_id, t.position`,
   }),
   picks: list(
-    { picks: `t.moto_id = $2 and ${RIDING} order by t.position` },
-    'exists (select from motos where motos.id = $2 and event_id = $1)',
+    { picks: `t.moto_id = $4 and ${RIDING} order by t.position` },
+    'exists (select from motos where motos.id = $4 and event_id = $1)',
   ),
   sightings: list({ sightings: `${IN_EVENT} order by t.seen_at desc` }),
   wholeDay: reading({ event: EVENT, ...recordLists(everyTable(IN_EVENT)) }),
@@ -66,34 +71,21 @@ const READS = {
 
 export type ReadName = keyof typeof READS;
 
-/** `values` is the event's id, then the moto's or the revision where the read takes one. */
-export async function read(caller: Caller, name: ReadName, values: unknown[]): Promise<Reading> {
-  const [found] = await asUser(caller, (tx) =>
-    tx.query<Reading & { known: boolean }>(READS[name], values),
-  );
+export interface Wanted {
+  name: ReadName;
+  eventId: string;
+  /** The moto's id or the revision, where the read takes one. */
+  detail?: string | number;
+}
+
+export async function read(caller: Caller, { name, eventId, detail }: Wanted): Promise<Reading> {
+  const [found] = await caller.database.query<Reading & { known: boolean }>(READS[name], [
+    eventId,
+    hashOf(caller.bearer),
+    caller.now,
+    ...(detail === undefined ? [] : [detail]),
+  ]);
   if (!found) throw notMember();
   if (!found.known) throw notFound('motos');
   return found;
-}
-
-/** A `DayReply`: what changed since the cursor, or all of the event. */
-export async function readDay(caller: Caller, eventId: string, cursor?: string): Promise<string> {
-  const glance = await glanceAt(caller, eventId);
-  const held = revisionHeld(cursor, glance);
-  const whole = held === undefined;
-  const head = (revision: number) =>
-    JSON.stringify({
-      cursor: cursorOf({ ...glance, revision }),
-      revision,
-      role: glance.role,
-      lastDesktopSync: glance.lastDesktopSync,
-      whole,
-    } satisfies DayReply);
-  if (held === glance.revision) return head(held);
-
-  const changes = await (whole
-    ? read(caller, 'wholeDay', [eventId])
-    : read(caller, 'daySince', [eventId, held]));
-  // Spliced in as text: parsing megabytes of JSON only to write them out again would cost the most.
-  return `${head(changes.revision).slice(0, -1)},"changes":${changes.json}}`;
 }

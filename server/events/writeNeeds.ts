@@ -1,13 +1,15 @@
 /** The rows that each write's rule reads, as one statement. `$1` is always the write's target. */
 
 import { transponderKey } from '../../domain/transponder';
-import type { InputOf, Write, WriteKind } from '../../domain/writes';
+import { WRITE_KINDS, type InputOf, type Write, type WriteKind } from '../../domain/writes';
 import { selectRows } from '../database/selects';
 
 interface Needs<Kind extends WriteKind> {
   sql: string;
-  /** The values from `$2` on. */
-  values?(input: InputOf<Kind>): unknown[];
+  /** Whether the rule reads and changes no row but its target. */
+  targetOnly?: boolean;
+  /** The value of `$2`. */
+  detail?(input: InputOf<Kind>): string;
 }
 
 const ENTRY_RACER = '(select racer_id from entries where id = $1)';
@@ -24,13 +26,13 @@ function racerRows(racerId: string): string {
 }
 
 const NEEDS: { [Kind in WriteKind]: Needs<Kind> } = {
-  checkIn: { sql: selectRows({ entries: 't.id = $1' }) },
-  markPresence: { sql: selectRows({ picks: 't.id = $1' }) },
-  editRacer: { sql: racerRows('$1'), values: () => [''] },
-  verifyMembership: { sql: racerRows(ENTRY_RACER), values: () => [''] },
+  checkIn: { sql: selectRows({ entries: 't.id = $1' }), targetOnly: true },
+  markPresence: { sql: selectRows({ picks: 't.id = $1' }), targetOnly: true },
+  editRacer: { sql: racerRows('$1') },
+  verifyMembership: { sql: racerRows(ENTRY_RACER) },
   verifyTransponder: {
     sql: racerRows(ENTRY_RACER),
-    values: ({ transponderId }) => [transponderKey(transponderId)],
+    detail: ({ transponderId }) => transponderKey(transponderId),
   },
   transferClass: {
     sql: selectRows({
@@ -40,7 +42,7 @@ const NEEDS: { [Kind in WriteKind]: Needs<Kind> } = {
       motos: 't.class_id = $2 or t.id = any (array(select moto_id from picks where entry_id = $1))',
       picks: 't.entry_id = $1 or t.moto_id = any (array(select id from motos where class_id = $2))',
     }),
-    values: ({ classId }) => [classId],
+    detail: ({ classId }) => classId,
   },
   submitResult: {
     sql: selectRows({
@@ -51,7 +53,20 @@ const NEEDS: { [Kind in WriteKind]: Needs<Kind> } = {
   },
 };
 
-export function needsOf<Kind extends WriteKind>(write: Write<Kind>): [string, unknown[]] {
-  const { sql, values }: Needs<Kind> = NEEDS[write.kind];
-  return [sql, [write.targetId, ...(values?.(write.input) ?? [])]];
+/** Takes a write's target, detail and kind. It runs as its caller, under row security. */
+export const NEEDS_OF = `
+  create or replace function needs_of(text, text, text) returns json language plpgsql as $$ begin
+    ${WRITE_KINDS.map((kind) => `if $3 = '${kind}' then return (${NEEDS[kind].sql}); end if;`).join('\n')}
+  end $$`;
+
+export function detailOf<Kind extends WriteKind>(write: Write<Kind>): string | undefined {
+  const needs: Needs<Kind> = NEEDS[write.kind];
+  return needs.detail?.(write.input);
+}
+
+/** Whether neither write can change what the other reads, so that both can be decided at once. */
+export function areIndependent(a: Write, b: Write): boolean {
+  return (
+    a.id !== b.id && a.targetId !== b.targetId && [a, b].every(({ kind }) => NEEDS[kind].targetOnly)
+  );
 }

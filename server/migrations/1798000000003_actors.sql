@@ -54,21 +54,32 @@ begin
   raise exception using errcode = 'GH000', detail = code, message = message;
 end $$;
 
-create function session_holder(hash bytea, moment timestamptz) returns uuid
+-- Null when the session has ended.
+create function live_session(hash bytea, moment timestamptz) returns uuid
 language plpgsql security definer set search_path = public, pg_temp as $$
 declare
   renewed constant timestamptz := moment + interval '720 hours';
-  found_session sessions;
+  holder uuid;
+  due boolean;
 begin
-  select * into found_session from sessions where token_hash = hash and expires_at > moment;
-  if not found then
+  -- Renewed once an hour at most, so that a poll writes nothing, and never by waiting for a lock.
+  select user_id, expires_at < renewed - interval '1 hour' into holder, due
+  from sessions where token_hash = hash and expires_at > moment;
+  if due then
+    update sessions set expires_at = renewed
+    where token_hash = (select token_hash from sessions where token_hash = hash for no key update skip locked);
+  end if;
+  return holder;
+end $$;
+
+create function session_holder(hash bytea, moment timestamptz) returns uuid language plpgsql as $$
+declare
+  holder constant uuid := live_session(hash, moment);
+begin
+  if holder is null then
     perform refuse('signed_out', 'Your session has ended. Sign in again.');
   end if;
-  -- Renewed once an hour at most, so that a poll writes nothing.
-  if found_session.expires_at < renewed - interval '1 hour' then
-    update sessions set expires_at = renewed where token_hash = hash;
-  end if;
-  return found_session.user_id;
+  return holder;
 end $$;
 
 -- Names the actor until the transaction ends. It fails closed on a connection that isn't restricted.
@@ -112,7 +123,9 @@ begin
     return array(
       select id from events
       where published_by = acting_desktop()
-        and (wanted is null or exists (select from abilities where (ability, role) = (wanted, 'desktop'))));
+        and (wanted is null or exists (select from abilities where (ability, role) = (wanted, 'desktop')))
+      -- Policies search this list for each row, so the event in hand goes first.
+      order by last_desktop_sync desc);
   elsif wanted is null then
     return array(select event_id from staff where user_id = acting_user());
   end if;
@@ -139,38 +152,26 @@ begin
   return role_in(event);
 end $$;
 
--- One round trip for a poll. `lineage` changes when the database is restarted or restored, after
--- which a revision number may mean something else than it did.
-create function glance_at_event(
-  hash bytea, moment timestamptz, event text,
-  out role text, out revision int, out lineage text, out "lastDesktopSync" text
-) language plpgsql as $$
-declare
-  actor uuid := act_as_user(hash, moment);
-begin
-  select role_in(event), events.revision, iso(last_desktop_sync)
-  into role, revision, "lastDesktopSync"
-  from events where id = event;
-  lineage := left(md5(extract(epoch from pg_postmaster_start_time()) || '/' || pg_relation_filenode('events')), 8);
-end $$;
+-- Changes when the database is restarted or restored, after which a revision number may mean
+-- something else than it did.
+create function lineage() returns text language sql stable
+  return left(md5(extract(epoch from pg_postmaster_start_time())::text || pg_relation_filepath('events')), 8);
 
--- The start of a queued write: names the actor, locks the target's event and looks for a receipt.
-create function begin_write(
-  hash bytea, moment timestamptz, target text, write uuid, made_at text,
-  out "userId" uuid, out role text, out event json, out answer jsonb
-) language plpgsql security definer set search_path = public, pg_temp as $$
+-- One round trip for many polls: a row for each, in order, read as that poll's own user.
+create function glance_at_events(hashes text[], event_ids text[], moment timestamptz)
+returns table ("signedIn" boolean, role text, revision int, lineage text, "lastDesktopSync" text)
+language plpgsql as $$
 declare
-  target_event text;
+  actor uuid;
 begin
-  "userId" := act_as_user(hash, moment);
-  made_at := set_config('gatehand.made_at', made_at, true);
-  -- A pick's id begins with its moto's.
-  select id, json_build_object('id', id, 'name', name, 'date', date, 'track', track, 'currentMotoId', current_moto_id)
-  into target_event, event
-  from events
-  where id = (select event_id from desktop_copies where id = split_part(target, '.', 1))
-  for no key update;
-  role := role_in(target_event);
-  if role is null and event is not null then event := '{}'; end if;
-  select receipts.answer into answer from receipts where user_id = "userId" and write_id = write;
+  lineage := lineage();
+  for poll in 1 .. cardinality(hashes) loop
+    actor := live_session(decode(hashes[poll], 'hex'), moment);
+    "signedIn" := actor is not null;
+    if "signedIn" then actor := name_actor('gatehand.user_id', actor); end if;
+    select staff.role, events.revision, iso(last_desktop_sync) into role, revision, "lastDesktopSync"
+    from staff join events on events.id = staff.event_id
+    where staff.user_id = actor and staff.event_id = event_ids[poll];
+    return next;
+  end loop;
 end $$;

@@ -2,11 +2,12 @@
 
 -- Policies decide whose rows an actor can reach. Which fields a role may change is decided by the
 -- trigger `guard_row`. Each `(select …)` makes its function run once a statement, not once a row.
+-- `is true` keeps the planner from finding rows by the policy, through all of the actor's events.
 
 do $$
 declare
-  member constant text := 'event_id = any ((select events_allowing())::text[])';
-  able constant text := 'event_id = any ((select events_allowing(%L))::text[])';
+  member constant text := '(event_id = any ((select events_allowing())::text[])) is true';
+  able constant text := '(event_id = any ((select events_allowing(%L))::text[])) is true';
   rule record;
 begin
   for rule in
@@ -33,7 +34,7 @@ begin
         'user_id = acting_user() or ' || format(able, 'manageStaff'), format(able, 'manageStaff')),
       ('receipts', 'select, insert', 'user_id = acting_user()', null),
       ('events', 'select, insert, update (name, date, track, current_moto_id, last_desktop_sync)',
-        'published_by = acting_desktop() or id = any ((select events_allowing())::text[])',
+        'published_by = acting_desktop() or (id = any ((select events_allowing())::text[])) is true',
         'published_by = acting_desktop()')
     ) as rules (table_name, privileges, reach, outcome)
   loop
@@ -55,11 +56,11 @@ create policy door on promoter_codes to gatehand_door using (true);
 create policy door on staff to gatehand_door using (true);
 
 revoke execute on function
-  session_holder, act_as_desktop, role_in, events_allowing, display_name_of, code_is_free,
-  lock_event, begin_write
+  live_session, act_as_desktop, role_in, events_allowing, display_name_of, code_is_free,
+  lock_event
 from public;
 grant execute on function
-  session_holder, act_as_desktop, role_in, events_allowing, display_name_of, code_is_free,
-  lock_event, begin_write
+  live_session, act_as_desktop, role_in, events_allowing, display_name_of, code_is_free,
+  lock_event
 to gatehand_race;
-grant execute on function session_holder to gatehand_door;
+grant execute on function live_session to gatehand_door;

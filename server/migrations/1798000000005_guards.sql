@@ -22,21 +22,23 @@ declare
   named constant boolean := coalesce(acting_user(), acting_desktop()) is not null;
   -- Row security confines a desktop to its own events, so its bulk writes need no look-up.
   actor_role constant text := case when acting_user() is null then 'desktop' else role_in(event) end;
-  was constant jsonb := to_jsonb(old);
-  becomes constant jsonb := to_jsonb(new);
-  actions text[] := array[lower(tg_op)];
+  was jsonb;
+  becomes jsonb;
+  allowed text[] := '{}';
   rule record;
 begin
-  if tg_op = 'UPDATE' then
-    actions := array(select key from jsonb_each(becomes) where value <> was -> key);
-    if actions = '{}' then return null; end if;
+  if tg_op = 'UPDATE' or acting_user() is not null then
+    was := to_jsonb(old);
+    becomes := to_jsonb(new);
+    if was = becomes then return null; end if;
   end if;
 
   for rule in
     select * from field_rules
-    where table_name = tg_table_name and action = any (actions) and (actor_role = any (roles) or not named)
+    where table_name = tg_table_name and (actor_role = any (roles) or not named)
+      and (action = lower(tg_op) or was -> action <> becomes -> action)
   loop
-    actions := array_remove(actions, rule.action);
+    allowed := allowed || rule.action;
     if rule.field is not null and acting_user() is not null then
       insert into change_log (event_id, entity, entity_id, field, old_value, new_value, user_id, at)
       values (
@@ -46,8 +48,8 @@ begin
         coalesce(nullif(current_setting('gatehand.made_at', true), '')::timestamptz, now()));
     end if;
   end loop;
-  if named and actions <> '{}' then
-    raise insufficient_privilege using message = format('%s may not change %s: %s', actor_role, tg_table_name, actions);
+  if named and (allowed = '{}' or was - allowed <> becomes - allowed) then
+    raise insufficient_privilege using message = format('%s may not make that change to %s', actor_role, tg_table_name);
   end if;
 
   if tg_op = 'DELETE' then

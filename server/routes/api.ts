@@ -2,7 +2,7 @@
 
 import compress from '@fastify/compress';
 import swagger from '@fastify/swagger';
-import { jsonSchemaTransform } from 'fastify-type-provider-zod';
+import { jsonSchemaTransform, type FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
 import type { z } from 'zod';
 import { SERVER_TIME_HEADER } from '../../domain/api';
 import { checked } from '../../domain/checked';
@@ -10,16 +10,15 @@ import { accountRoutes } from './account';
 import { desktopRoutes } from './desktop';
 import { sendNotFound } from './errors';
 import { openRoutes } from './open';
-import { readRoutes } from './reads';
-import { bearerOf, type Routes } from './routing';
+import { COMPRESS_FROM_BYTES } from './readingReply';
+import { readRoutes, type ReadOptions } from './reads';
+import { bearerOf } from './routing';
 import { staffRoutes } from './staff';
 import { writeRoutes } from './writes';
 
-// Compressing a poll costs more than sending it.
-const COMPRESS_FROM_BYTES = 16 * 1024;
-
-export const apiRoutes: Routes = async (app, { database, mailer, clock }) => {
-  const services = { database, mailer, clock };
+export const apiRoutes: FastifyPluginAsyncZod<ReadOptions> = async (app, options) => {
+  const { database, mailer, clock, keptCharacters } = options;
+  const services = { database, mailer, clock, keptCharacters };
 
   app.setValidatorCompiler<z.ZodType>(({ schema }) => (value) => {
     try {

@@ -1,14 +1,21 @@
 /** Reading an event: all of it and then its changes, or one list at a time with an ETag. */
 
+import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
 import { z } from 'zod';
 import { dayChanges, dayReply } from '../../domain/api';
 import { recordId, text } from '../../domain/fields';
 import { LIMITS } from '../../domain/limits';
-import { cursorOf, glanceAt } from '../events/glance';
-import { read, readDay, type ReadName } from '../events/reads';
-import { callerOf, described, idParams, type Routes } from './routing';
+import { cursorOf, glanceAt, type Vantage } from '../events/glance';
+import { keptReadings } from '../events/keptReadings';
+import { readDay } from '../events/readDay';
+import type { ReadName } from '../events/reads';
+import { JSON_TEXT, sendReading } from './readingReply';
+import { callerOf, described, idParams, type Services } from './routing';
 
-const JSON_TEXT = 'application/json; charset=utf-8';
+export interface ReadOptions extends Services {
+  /** The most JSON that is kept for the next reader of the same role and revision. */
+  keptCharacters?: number;
+}
 
 const tables = dayChanges.required().extend({ revision: z.int() });
 
@@ -39,7 +46,13 @@ const LISTS: { name: ReadName; path: string; summary: string; reply: z.ZodType }
   },
 ];
 
-export const readRoutes: Routes = async (app, services) => {
+function tagOf(vantage: Vantage): string {
+  return `W/"${cursorOf(vantage)}"`;
+}
+
+export const readRoutes: FastifyPluginAsyncZod<ReadOptions> = async (app, services) => {
+  const readKept = keptReadings(services.keptCharacters);
+
   app.get(
     '/events/:id/day',
     {
@@ -51,6 +64,7 @@ export const readRoutes: Routes = async (app, services) => {
     },
     async (request, reply) => {
       const json = await readDay(
+        readKept,
         callerOf(services, request),
         request.params.id,
         request.query.cursor,
@@ -63,14 +77,14 @@ export const readRoutes: Routes = async (app, services) => {
     const params = name === 'picks' ? idParams.extend({ motoId: recordId }) : idParams;
     app.get(path, { schema: { ...described(summary, shape), params } }, async (request, reply) => {
       const caller = callerOf(services, request);
-      const glance = await glanceAt(caller, request.params.id);
-      const tagAt = (revision: number) => `W/"${cursorOf({ ...glance, revision })}"`;
-      if (request.headers['if-none-match'] === tagAt(glance.revision)) {
+      const { id: eventId, motoId }: { id: string; motoId?: string } = request.params;
+      const glance = await glanceAt(caller, eventId);
+      if (request.headers['if-none-match'] === tagOf(glance)) {
         reply.statusCode = 304;
-        return reply.header('etag', tagAt(glance.revision)).send(undefined);
+        return reply.header('etag', tagOf(glance)).send(undefined);
       }
-      const { revision, json } = await read(caller, name, Object.values(request.params));
-      return reply.header('etag', tagAt(revision)).type(JSON_TEXT).send(json);
+      const reading = await readKept(caller, glance, { name, eventId, detail: motoId });
+      return sendReading(reply.header('etag', tagOf(reading)), reading);
     });
   }
 };
