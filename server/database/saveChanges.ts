@@ -1,6 +1,7 @@
 /** Stores the row changes that a rule of the domain gave. The triggers check and log them. */
 
 import type { Changes, RaceDay } from '../../domain/raceDay';
+import { also, byId } from './selects';
 import { snakeCase, STORED_TABLES, type StoredTable } from './tables';
 
 type Row = { id: string } & Record<string, unknown>;
@@ -32,10 +33,9 @@ function stepsFor({ records, name, fields }: StoredTable): Step[] {
     },
     {
       name: `alter ${name}`,
-      // `is true` keeps the planner from walking the whole event to find one row.
       sql: (given) => `
         update ${name} t set ${columns.map((column) => `${column} = given.${column}`)}
-        from ${rowsIn(given)} where t.id = given.id and (t.event_id = $1) is true`,
+        from ${rowsIn(given)} where ${byId('t', 'given.id', '$1')}`,
       listFor: rowsWhere((was, row) => was && fields.some((field) => was[field] !== row[field])),
     },
   ];
@@ -47,7 +47,7 @@ const STEPS: Step[] = [
     name: 'drop picks',
     sql: (given) => `
       delete from picks
-      where id = any (array(select jsonb_array_elements_text(${given}))) and (event_id = $1) is true`,
+      where id = any (array(select jsonb_array_elements_text(${given}))) and ${also('event_id = $1')}`,
     listFor: (_before, { droppedPicks }) => droppedPicks,
   },
   {

@@ -10,6 +10,19 @@ export const EVENT_COLUMNS =
 
 export const IN_EVENT = 't.event_id = $1';
 
+/**
+ * A condition that is tested on rows but never used to find them. Without statistics, as just after
+ * a first publish, PostgreSQL would otherwise walk the whole event for each row that it wants.
+ */
+export function also(condition: string): string {
+  return `(${condition}) is true`;
+}
+
+/** A join that can only be made by looking each id up in the index, for the same reason. */
+export function byId(table: string, id: string, eventId: string): string {
+  return `${table}.id = any (array[${id}]) and ${also(`${table}.event_id = ${eventId}`)}`;
+}
+
 function column(field: string): string {
   const stored = `${isCardField(field) ? 'card' : 't'}."${snakeCase(field)}"`;
   if (field.endsWith('At')) return `iso(${stored})`;
@@ -21,7 +34,10 @@ function column(field: string): string {
 /** The table is `t` in `condition`. */
 function selectRecords(records: TableName, condition: string, { stamps = false } = {}) {
   const columns = fieldsOf(records, { stamps }).map((field) => `${column(field)} as "${field}"`);
-  const card = records === 'racers' ? 'left join member_cards card using (id, event_id)' : '';
+  const card =
+    records === 'racers'
+      ? `left join member_cards card on ${byId('card', 't.id', 't.event_id')}`
+      : '';
   return `select ${columns.join(', ')} from ${snakeCase(records)} t ${card} where ${condition}`;
 }
 

@@ -13,7 +13,7 @@ import { Refusal } from '../../domain/refusal';
 import { asDesktop, type Caller } from '../database/actors';
 import { one, type Transaction } from '../database/database';
 import { encodeChanges } from '../database/saveChanges';
-import { EVENT_COLUMNS } from '../database/selects';
+import { also, EVENT_COLUMNS } from '../database/selects';
 import { derivedId, idsIn } from './derivedIds';
 
 export { derivedId };
@@ -67,7 +67,7 @@ export function saveDay(entered: DesktopEvent, before: RaceDay, changes: Changes
 /** Looks up the desktop's own id for each of ours. */
 export async function ownIds({ tx, event }: DesktopEvent, ids: string[]) {
   const copies = await tx.query<{ id: string; desktop_id: string }>(
-    'select id, desktop_id from unnest($2::text[]) as id join desktop_copies using (id) where event_id = $1',
+    `select id, desktop_id from desktop_copies where id = any ($2) and ${also('event_id = $1')}`,
     [event.id, [...new Set(ids)]],
   );
   const own = new Map(copies.map((copy) => [copy.id, copy.desktop_id]));

@@ -3,12 +3,12 @@
 import type { CurrentMotoRequest, Decision, SeenTransponder } from '../../domain/desktop/api';
 import { callMoto, decideResult, recordSightings } from '../../domain/desktop/raceControl';
 import { transponderKey } from '../../domain/transponder';
-import { IN_EVENT, selectRows } from '../database/selects';
+import { also, IN_EVENT, selectRows } from '../database/selects';
 import { loadDay, saveDay, type DesktopEvent } from './desktopEvent';
 
 const MOTOS = selectRows({ motos: IN_EVENT });
 
-const CHECKED_WITH = `${IN_EVENT} and t.transponder_read = any ($2)`;
+const CHECKED_WITH = `${IN_EVENT} and ${also('t.transponder_read in (select unnest($2::text[]))')}`;
 const SIGHTED_ROWS = selectRows({
   sightings: IN_EVENT,
   racers: CHECKED_WITH,

@@ -4,6 +4,7 @@ import { notFound, TABLE_NAMES } from '../../domain/raceDay';
 import { notMember } from '../../domain/refusal';
 import type { Caller } from '../database/actors';
 import {
+  also,
   EVENT_COLUMNS,
   IN_EVENT,
   jsonObject,
@@ -43,7 +44,7 @@ const EVENT = `(select row_to_json(event) from (select ${EVENT_COLUMNS}) event)`
 const READS = {
   entries: list({
     classes: `${STANDING} order by t.name`,
-    racers: `${IN_EVENT} and t.id in (select racer_id from entries where event_id = $1 and not withdrawn)`,
+    racers: `${IN_EVENT} and ${also('t.id in (select racer_id from entries where event_id = $1 and not withdrawn)')}`,
     entries: STANDING,
   }),
   motos: list({

@@ -22,7 +22,7 @@ create table staff (
   added_at timestamptz not null,
   primary key (user_id, event_id)
 );
-create index on staff (event_id);
+create index on staff (event_id, user_id);
 
 -- Apart from `events`, which every member reads.
 create table join_codes (
