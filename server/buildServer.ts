@@ -9,12 +9,12 @@ import { HOUR, LIMITS, MINUTE, SECOND } from '../domain/limits';
 import { sweepExpired } from './accounts/sweep';
 import { apiRoutes } from './routes/api';
 import { sendError } from './routes/errors';
-import type { Services } from './routes/routing';
+import type { ReadOptions } from './routes/reads';
 import { webAppRoutes } from './routes/webApp';
 
 const TIME_TO_FINISH = 30 * SECOND;
 
-export interface ServerOptions extends Services {
+export interface ServerOptions extends ReadOptions {
   /** The built browser app. Without it only the API is served. */
   webFolder?: string;
   /** Other origins from which the browser app is served. */
