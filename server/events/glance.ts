@@ -12,7 +12,7 @@ import { hashOf } from '../secrets';
 export interface Vantage {
   role: Role;
   revision: number;
-  /** Changes when the database is restarted or restored. */
+  /** Changes when the database is restarted or restored, or the event is made anew. */
   lineage: string;
 }
 

@@ -24,7 +24,8 @@ export interface Reading extends Vantage {
  */
 function reading(members: Record<string, string>, known = 'true'): string {
   return `select seen.* from act_as_user($2, $3) actor, lateral (
-    select revision, role_in(id) as role, lineage(), ${jsonObject(members)}::text as json, ${known} as known
+    select revision, role_in(id) as role, lineage() || edition as lineage,
+      ${jsonObject(members)}::text as json, ${known} as known
     from events where id = $1 and actor is not null offset 0) seen`;
 }
 

@@ -11,7 +11,9 @@ create table events (
   track text not null,
   current_moto_id text collate "C",
   last_desktop_sync timestamptz not null,
-  revision int not null default 0
+  revision int not null default 0,
+  -- Tells this run of revisions from an earlier one, should the event be deleted and published again.
+  edition text not null default left(gen_random_uuid()::text, 8)
 ) with (fillfactor = 50);
 create index on events (published_by);
 

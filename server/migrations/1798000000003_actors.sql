@@ -162,14 +162,15 @@ create function glance_at_events(hashes text[], event_ids text[], moment timesta
 returns table ("signedIn" boolean, role text, revision int, lineage text, "lastDesktopSync" text)
 language plpgsql as $$
 declare
+  database_lineage constant text := lineage();
   actor uuid;
 begin
-  lineage := lineage();
   for poll in 1 .. cardinality(hashes) loop
     actor := live_session(decode(hashes[poll], 'hex'), moment);
     "signedIn" := actor is not null;
     if "signedIn" then actor := name_actor('gatehand.user_id', actor); end if;
-    select staff.role, events.revision, iso(last_desktop_sync) into role, revision, "lastDesktopSync"
+    select staff.role, events.revision, database_lineage || edition, iso(last_desktop_sync)
+    into role, revision, lineage, "lastDesktopSync"
     from staff join events on events.id = staff.event_id
     where staff.user_id = actor and staff.event_id = event_ids[poll];
     return next;
