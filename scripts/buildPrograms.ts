@@ -2,9 +2,10 @@
 
 import { cp } from 'node:fs/promises';
 import { build } from 'esbuild';
+import { requireOnlyShipped } from './shippedSources';
 
 export async function buildPrograms(folder: string): Promise<void> {
-  await build({
+  const { metafile } = await build({
     entryPoints: {
       server: 'server/main.ts',
       'desktop-key': 'server/desktopKey.ts',
@@ -13,6 +14,7 @@ export async function buildPrograms(folder: string): Promise<void> {
     outdir: folder,
     outExtension: { '.js': '.mjs' },
     bundle: true,
+    metafile: true,
     platform: 'node',
     format: 'esm',
     target: 'node20',
@@ -21,5 +23,6 @@ export async function buildPrograms(folder: string): Promise<void> {
       js: "const require = process.getBuiltinModule('module').createRequire(import.meta.url);",
     },
   });
+  requireOnlyShipped(Object.keys(metafile.inputs));
   await cp('server/migrations', `${folder}/migrations`, { recursive: true });
 }
