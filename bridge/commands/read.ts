@@ -43,6 +43,7 @@ export function readCommand(path: string, flags: EventFlags): void {
   try {
     const { text } = readSaved(path);
     const { entries, problems } = understand(file, text, habits);
+    if (entries.length === 0) process.exitCode = 1;
     if (flags.json) return printJson({ entries, problems });
     const rows = entries.map((entry) => [
       entry.className,

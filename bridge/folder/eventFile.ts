@@ -8,7 +8,7 @@ import { publishRequest } from '../../domain/desktop/api';
 import { LIMITS } from '../../domain/limits';
 import { LIFE_EXPIRY } from '../../domain/membership';
 import { columnUse } from '../lists/columnUses';
-import { dateOrder, dateUnder, readingsOf } from '../lists/expiryDates';
+import { dateOrder, dateUnder, isInDoubt, readingsOf } from '../lists/expiryDates';
 import { FILES, FOLDER_FORMAT } from './layout';
 import { readStored, replaceFile } from './storedFiles';
 
@@ -17,6 +17,10 @@ const GATE_SIZES = `The gate size is a whole number from 1 to ${LIMITS.gateCapac
 /** Any spelling that can be read only one way. */
 const eventDate = z
   .string('The event date must be text.')
+  .refine(
+    (typed) => !isInDoubt(readingsOf(typed)),
+    'That date could be day-first or month-first. Write its month in words.',
+  )
   .overwrite((typed) => dateUnder(undefined, readingsOf(typed))?.replace(LIFE_EXPIRY, '') ?? typed)
   .pipe(publishRequest.shape.date);
 

@@ -81,5 +81,12 @@ export function folderWatch(folder: string) {
     };
   }
 
-  return { look };
+  /** Stops the bridge's own write of lineups.csv from counting as a save. Returns its `saveMark`. */
+  function ignoreOwnLineupsWrite(): string {
+    const lineupsMark = saveMark(folder, FILES.lineups);
+    seen &&= { ...seen, lineupsMark, files: [...seen.lists, FILES.lineups] };
+    return lineupsMark;
+  }
+
+  return { look, ignoreOwnLineupsWrite };
 }

@@ -40,6 +40,7 @@ const keptEntry = z.object({
   file: z.string(),
   row: z.int(),
   cells: riderCells,
+  clubCells: z.record(z.string(), z.string()),
   /**
    * With its row gone an entry is `missing` until the server says whether it has checked in,
    * `queried` while it waits for the operator's yes, and `spared` after a no.

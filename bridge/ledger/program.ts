@@ -56,8 +56,11 @@ export function programOf(ledger: Ledger, roster?: Roster) {
       `${plateAndName(rider(entryId))}, ${className(entries.get(entryId)?.classId)}`,
     /** "Race 5: 250 B, Moto 1", with every moto that shares the gate. */
     raceName: (gate: KeptMoto[]) => `Race ${gate[0]?.order}: ${gate.map(motoName).join(' + ')}`,
-    /** A withdrawn rider's place is kept in case they return, but shows only in a moto that ran. */
+    /** The visible picks. A withdrawn or transferred entry is included only in a started moto. */
     gate: (moto: KeptMoto) =>
-      moto.picks.filter((id) => hasStarted(moto) || entries.get(id)?.standing !== 'withdrawn'),
+      moto.picks.filter((id) => {
+        const entry = entries.get(id);
+        return hasStarted(moto) || (entry?.classId === moto.classId && isRiding(entry));
+      }),
   };
 }

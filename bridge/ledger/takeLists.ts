@@ -101,6 +101,7 @@ export function takeLists(
       file: row.file,
       row: row.row,
       cells: cellsOf(row),
+      clubCells: row.clubCells,
       standing: 'listed' as const,
     };
     const entry = matches.get(row);

@@ -26,6 +26,7 @@ export const CELL_FIELDS = keysOf(everyCell.shape);
 export type Reading = { value: string | null } | { fault: string };
 
 const SPREADSHEET_ERROR = /^(#(N\/A|NAME\?|(REF|VALUE|DIV\/0|NUM|NULL|ERROR)!)|#{3,})$/;
+const TOTALS_LABEL = /^(sub)?totals?:?$/i;
 const NOTHING = /^(n\/?a|none|null|tb[acd]|[-–—?]+)$/i;
 
 /** "1,234,567", "1234567.0" and "1.234567E+06" are all 1234567. */
@@ -91,6 +92,9 @@ export function readCells(
     number: written.number ?? '',
     hometown: hometownOf(written),
   };
+  if (!named.firstName && TOTALS_LABEL.test(named.lastName)) {
+    return { faults: ['This row is a total, so it is not entered.'] };
+  }
   const cells: Partial<Record<CellField, string | null>> = { firstName: '' };
   const faults: string[] = [];
   for (const field of CELL_FIELDS) {

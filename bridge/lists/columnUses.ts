@@ -25,7 +25,6 @@ export type AssignedColumns = Record<string, ColumnUse>;
 /** Letters and digits only, with every word for "number" as #. */
 export function headerKey(header: string): string {
   return foldForSearch(header)
-    .replace(/\([^()]*\)/g, '')
     .replace(/n[°º]|№/g, '#')
     .replace(/[^\p{L}\d#]/gu, '')
     .replace(/(number|num|nbr|no|nr)(?=\d{0,2}$)/, '#');
@@ -43,10 +42,10 @@ const HEADERS: Record<Exclude<ColumnUse, 'ignore'>, string[]> = {
     `${WHOSE}#`,
     '#',
   ],
-  firstName: [`${WHOSE}?(first|given|fore|christian|f)name|first|given`],
-  lastName: [`${WHOSE}?(last|family|sur|l)name|last|family`],
+  firstName: [`${WHOSE}?(name)?((first|given|fore|christian|f)name|first|given)`],
+  lastName: [`${WHOSE}?(name)?((last|family|sur|l)name|last|family)`],
   name: [`${WHOSE}(full)?name|fullname`, `${WHOSE}|name`],
-  className: ['(race)?class(name|entered)?', 'category|cat'],
+  className: ['(race)?class(name|entered)?', 'category|cat', 'division'],
   hometown: [
     'hometown|(home)?(city|town)(and)?(state|st)',
     '(home)?(city|town)',
@@ -68,7 +67,12 @@ const PATTERNS = keysOf(HEADERS).flatMap((use) =>
   HEADERS[use].map((words, rank) => ({ use, rank, pattern: new RegExp(`^(${words})$`) })),
 );
 
-/** `key` is a header's key without its digits. */
-export function knownHeader(key: string): { use: ColumnUse; rank: number } | undefined {
-  return PATTERNS.find(({ pattern }) => pattern.test(key));
+/** Ignores an index ("Sponsor 2") and, if needed to match, text in parentheses ("(MM/DD/YY)"). */
+export function matchKnownHeader(header: string): { use: ColumnUse; rank: number } | undefined {
+  for (const candidate of new Set([header, header.replace(/\([^()]*\)/g, '')])) {
+    const key = headerKey(candidate).replace(/(?<=\D)\d{1,2}/, '');
+    const known = PATTERNS.find(({ pattern }) => pattern.test(key));
+    if (known) return known;
+  }
+  return undefined;
 }

@@ -1,7 +1,7 @@
 /** Matches a list's columns by header, never by position. */
 
 import { groupBy } from '../../domain/collections';
-import { headerKey, knownHeader, type AssignedColumns, type ColumnUse } from './columnUses';
+import { headerKey, matchKnownHeader, type AssignedColumns, type ColumnUse } from './columnUses';
 
 export interface Column {
   index: number;
@@ -26,8 +26,7 @@ export function matchColumns(headers: string[], assigned: AssignedColumns): Colu
   );
   const offers = headers.map((header, index) => {
     const key = headerKey(header);
-    const { use = 'ignore', rank = 0 } =
-      chosen.get(key) ?? knownHeader(key.replace(/(?<=\D)\d{1,2}/, '')) ?? {};
+    const { use = 'ignore', rank = 0 } = chosen.get(key) ?? matchKnownHeader(header) ?? {};
     return { index, header, use, rank, digits: /\d+/.exec(key)?.[0] };
   });
 

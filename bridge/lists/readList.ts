@@ -10,6 +10,7 @@ import { readCells, type Reading, type RiderCells } from './cells';
 import { matchColumns, missingColumns, writtenEntries, type Column } from './columns';
 import type { AssignedColumns } from './columnUses';
 import { dateUnder, isInDoubt, orderShownBy, readingsOf, type DateOrder } from './expiryDates';
+import { createClubCellReader, type ClubCells } from './orbitsLayout';
 
 /** The operator's answers about how the lists are written. */
 export interface ListHabits {
@@ -22,6 +23,7 @@ export interface ListedRow {
   row: number;
   className: string;
   cells: RiderCells;
+  clubCells: ClubCells;
 }
 
 export interface EntryList {
@@ -29,6 +31,8 @@ export interface EntryList {
   problems: Problem[];
   /** How many rows gave no rider. */
   leftOut: number;
+  /** The headers of the non-empty columns that map to no field. */
+  ignoredHeaders: string[];
   endsEarly: boolean;
   /** An expiry that can be read two ways, where neither the column nor the operator says which. */
   doubtfulDate?: string;
@@ -46,6 +50,10 @@ export function listTable(text: string, assigned: AssignedColumns): ListTable {
   return { ...table, columns: matchColumns(table.header.cells, assigned) };
 }
 
+export function findSampleCell({ rows }: Table, { index }: Column): string | undefined {
+  return rows.find(({ cells }) => cells[index])?.cells[index];
+}
+
 function requireColumns({ columns, header }: ListTable): void {
   const missing = missingColumns(columns);
   if (missing.length === 0) return;
@@ -59,11 +67,13 @@ function requireColumns({ columns, header }: ListTable): void {
 /** A header may come again further down, as on each page of a report. */
 function writtenRows(table: ListTable, assigned: AssignedColumns, report: Report) {
   let { columns } = table;
+  let readClubCells = createClubCellReader(columns);
   let count = 0;
   return table.rows.flatMap(({ row, cells }) => {
     const entries = writtenEntries(columns, cells);
     if (!/\d/.test(entries[0]?.number ?? '') && isHeader(cells, assigned)) {
       columns = matchColumns(cells, assigned);
+      readClubCells = createClubCellReader(columns);
       return [];
     }
     count += entries.length;
@@ -73,7 +83,7 @@ function writtenRows(table: ListTable, assigned: AssignedColumns, report: Report
     if (cells.slice(columns.length).some(Boolean)) {
       report(row, 'This row has more cells than the header, so some may be in the wrong column.');
     }
-    return entries.map((written) => ({ row, written }));
+    return entries.map((written) => ({ row, written, clubCells: readClubCells(cells) }));
   });
 }
 
@@ -110,7 +120,7 @@ export function readList(file: string, text: string, habits: ListHabits): EntryL
   );
   const fileClass = plainText(parsePath(file).name);
   const hasClasses = entries.some(({ written }) => written.className);
-  const rows = entries.flatMap(({ row, written }) => {
+  const rows = entries.flatMap(({ row, written, clubCells }) => {
     const { cells, faults } = readCells(written, readExpiry);
     faults.forEach((fault) => report(row, fault));
     if (!cells) return [];
@@ -122,8 +132,11 @@ export function readList(file: string, text: string, habits: ListHabits): EntryL
     if (hasClasses && !written.className) {
       report(row, `This row has no class, so it is entered in ${quoted(fileClass)}.`);
     }
-    return { file, row, className, cells };
+    return { file, row, className, cells, clubCells };
   });
   const leftOut = entries.length - rows.length;
-  return { rows, problems, leftOut, endsEarly: table.endsEarly, doubtfulDate };
+  const ignoredHeaders = table.columns
+    .filter((column) => column.use === 'ignore' && findSampleCell(table, column))
+    .map(({ header, index }) => header || `column ${index + 1}`);
+  return { rows, problems, leftOut, ignoredHeaders, endsEarly: table.endsEarly, doubtfulDate };
 }

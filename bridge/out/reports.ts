@@ -1,4 +1,4 @@
-/** The sheets in out/ that show the event as it stands: competitors, check-in and results. */
+/** The sheets in out/ that show the event as it stands: check-in and results. */
 
 import { lightFormat } from 'date-fns/lightFormat';
 import type { Roster, SubmittedResult } from '../../domain/desktop/api';
@@ -6,7 +6,6 @@ import { formatName } from '../../domain/names';
 import { byRaceNumber } from '../../domain/search';
 import { byId } from '../ledger/ledger';
 import type { Program } from '../ledger/program';
-import { headerKey, type AssignedColumns, type ColumnUse } from '../lists/columnUses';
 import type { CsvRows } from '../sheets/csvText';
 
 /** This computer's local time, as a spreadsheet reads it. */
@@ -16,7 +15,7 @@ export const sheetTime = (instant: string) => lightFormat(new Date(instant), 'yy
 export const statusWords = (status: string) => status.replace(/[A-Z]/g, ' $&').toLowerCase();
 
 /** By class, then by number. */
-function ridingEntries(roster: Roster, program: Program) {
+export function listActiveEntries(roster: Roster, program: Program) {
   const racers = byId(roster.racers);
   const { compare } = new Intl.Collator('en', { numeric: true });
   return roster.entries
@@ -29,66 +28,8 @@ function ridingEntries(roster: Roster, program: Program) {
     .sort((a, b) => compare(a.className, b.className) || byRaceNumber(a.racer, b.racer));
 }
 
-const ORBITS_HEADERS = [
-  'No',
-  'Class',
-  'FirstName',
-  'LastName',
-  'CarRegistration',
-  'DriverRegistration',
-  'Transponder1',
-  'Transponder2',
-];
-const ADDITIONAL_HEADERS = Array.from({ length: 8 }, (_, index) => `Additional${index + 1}`);
-const ADDITIONAL_FIELDS: ColumnUse[] = [
-  'hometown',
-  'bikeBrand',
-  'sponsors',
-  'frameNumber',
-  'memberNumber',
-  'memberExpiry',
-  'notes',
-];
-
-/** The club's own use of each Additional column. The fields left over fill the unassigned ones. */
-function additionalUses(assigned: AssignedColumns): (ColumnUse | undefined)[] {
-  const chosen = new Map(Object.entries(assigned).map(([header, use]) => [headerKey(header), use]));
-  const uses = ADDITIONAL_HEADERS.map((header) => chosen.get(headerKey(header)));
-  const leftOver = ADDITIONAL_FIELDS.filter((field) => !uses.includes(field));
-  return uses.map((use) => use ?? leftOver.shift());
-}
-
-export function competitorRows(
-  roster: Roster,
-  program: Program,
-  assigned: AssignedColumns,
-): CsvRows {
-  const uses = additionalUses(assigned);
-  const rows = ridingEntries(roster, program).map(({ entry, racer, className }) => {
-    const listed = program.entries.get(entry.id)?.cells;
-    const values: Partial<Record<ColumnUse, string | null>> = {
-      ...listed,
-      ...racer,
-      className,
-      name: formatName(racer),
-    };
-    return [
-      racer.number,
-      className,
-      racer.firstName,
-      racer.lastName,
-      listed?.bikeRegistration,
-      listed?.registration || racer.id,
-      racer.transponderId,
-      '',
-      ...uses.map((use) => use && values[use]),
-    ];
-  });
-  return [[...ORBITS_HEADERS, ...ADDITIONAL_HEADERS], ...rows];
-}
-
 export function checkInRows(roster: Roster, program: Program): CsvRows {
-  const rows = ridingEntries(roster, program).map(({ entry, racer, className }) => [
+  const rows = listActiveEntries(roster, program).map(({ entry, racer, className }) => [
     className,
     racer.number,
     formatName(racer),

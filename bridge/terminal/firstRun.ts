@@ -7,12 +7,12 @@ import { FILES } from '../folder/layout';
 import { listFiles } from '../folder/listFiles';
 import { readSaved } from '../folder/readSaved';
 import { COLUMN_USES, USE_LABELS, type AssignedColumns } from '../lists/columnUses';
-import { listTable, readList } from '../lists/readList';
+import { listTable, readList, findSampleCell } from '../lists/readList';
 import { quoted } from '../sheets/plainText';
 import { refusalOf } from '../sheets/problems';
 import { dateQuestion } from '../tower/questions';
 import { askFor, choose, show } from './prompts';
-import { columnLines, sampleOf } from './wording';
+import { columnLines } from './wording';
 
 const ASKED = [
   ['name', "What is the event's name?"],
@@ -41,7 +41,7 @@ async function assignColumns(
   for (;;) {
     show(`The columns of ${file}`, columnLines(table));
     const filled = table.columns.flatMap((column) => {
-      const sample = sampleOf(table, column);
+      const sample = findSampleCell(table, column);
       const verb = column.use === 'ignore' ? 'Assign' : 'Change';
       return column.header && sample
         ? { column, label: `${verb} ${column.header}`, hint: quoted(sample) }

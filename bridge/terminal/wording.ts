@@ -5,9 +5,8 @@ import type { MotoStatus } from '../../domain/records';
 import { isRefusal } from '../../domain/refusal';
 import { dotted } from '../../domain/wording';
 import type { FeedStatus } from '../feed/followFeed';
-import type { Column } from '../lists/columns';
 import { USE_LABELS } from '../lists/columnUses';
-import type { ListTable } from '../lists/readList';
+import { findSampleCell, type ListTable } from '../lists/readList';
 import { quoted } from '../sheets/plainText';
 import type { Codes } from '../tower/codes';
 import type { Question } from '../tower/desk';
@@ -57,18 +56,14 @@ export function questionLines({ text, details }: Question): string[] {
   return [text, ...atMost(MOST_LISTED, details, 'rider').map((line) => `  ${line}`)];
 }
 
-export function sampleOf({ rows }: ListTable, { index }: Column): string | undefined {
-  return rows.find(({ cells }) => cells[index])?.cells[index];
-}
-
-/** Each column with its use and a cell from it. */
+/** Each column with its use and a sample cell. Omits columns that are both ignored and empty. */
 export function columnLines(table: ListTable): string[] {
   const rows = table.columns.flatMap((column) => {
-    const sample = sampleOf(table, column);
-    if (!column.header && !sample) return [];
+    const sample = findSampleCell(table, column);
+    if (column.use === 'ignore' && !sample) return [];
     return [
       [column.header || '(no header)', USE_LABELS[column.use], sample ? quoted(sample) : '(empty)'],
     ];
   });
-  return inColumns(rows);
+  return inColumns([['Column', 'Read as', 'Example'], ...rows]);
 }

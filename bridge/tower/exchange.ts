@@ -8,6 +8,7 @@ import type { SightingsFile } from '../folder/sightingsFile';
 import { isRiding, type Ledger } from '../ledger/ledger';
 import { openClassIds, runningOrder } from '../ledger/program';
 import { publicationOf } from '../ledger/publication';
+import { diffPublication, type PublicationSnapshot } from '../ledger/publicationDiff';
 import { entriesThatAre, withdrawMissing } from '../ledger/withdrawals';
 import { takeResult } from '../lineups/raceCalls';
 import { seatLateEntries } from '../lineups/seating';
@@ -21,26 +22,27 @@ function headCount(ledger: Ledger): string {
   return `${riders} with ${counted(entries.length, 'entry', 'entries')} in ${classes}`;
 }
 
-export type Exchange = ReturnType<typeof openExchange>;
+interface ReceivedState {
+  revision?: number;
+  event?: PublishReply;
+  changes: UnappliedChange[];
+  results: SubmittedResult[];
+}
+
+/** What this process has sent. It is not persisted, so a restart sends everything again. */
+interface SentState {
+  snapshot: PublicationSnapshot;
+  /** The ledger version and the settings that `snapshot` was built from. */
+  version: number;
+  settings: Desk['settings'];
+  call: string;
+  headCount: string;
+}
 
 export function openExchange(desk: Desk, sightings: SightingsFile) {
   const { api, book } = desk;
-  const heard: {
-    revision?: number;
-    event?: PublishReply;
-    changes: UnappliedChange[];
-    results: SubmittedResult[];
-  } = {
-    changes: [],
-    results: [],
-  };
-  let sent: { event?: string; call?: string; headCount?: string } = {};
-  // Statuses have a lighter call of their own, and a time of editing is no news by itself.
-  const eventNow = keptUntilChange(desk, () =>
-    JSON.stringify(publicationOf(book.ledger, desk.settings), (key, value) =>
-      key === 'status' || key === 'editedAt' ? undefined : value,
-    ),
-  );
+  const received: ReceivedState = { changes: [], results: [] };
+  let sent: Partial<SentState> = {};
   const callNow = keptUntilChange(desk, () => {
     const running = runningOrder(book.ledger);
     return {
@@ -51,7 +53,7 @@ export function openExchange(desk: Desk, sightings: SightingsFile) {
 
   async function readRoster(): Promise<void> {
     const roster = (desk.roster = await api.roster());
-    const transfers = newTransfers(book.ledger, roster, heard.changes);
+    const transfers = newTransfers(book.ledger, roster, received.changes);
     if (transfers.moved.size === 0) return;
     book.amend((ledger) => {
       followTransfers(ledger, roster, transfers);
@@ -66,14 +68,14 @@ export function openExchange(desk: Desk, sightings: SightingsFile) {
       throw error;
     });
     // A server that was restored from a backup must be told everything again.
-    if (revision < Math.max(heard.revision ?? 0, heard.event?.revision ?? 0)) sent = {};
-    if (revision < 0 || revision === heard.revision) return;
-    [heard.changes, heard.results] = await Promise.all([
+    if (revision < Math.max(received.revision ?? 0, received.event?.revision ?? 0)) sent = {};
+    if (revision < 0 || revision === received.revision) return;
+    [received.changes, received.results] = await Promise.all([
       api.unappliedChanges(),
       api.submittedResults(),
     ]);
-    if (heard.changes.length > 0 || !desk.roster) await readRoster();
-    heard.revision = revision;
+    if (received.changes.length > 0 || !desk.roster) await readRoster();
+    received.revision = revision;
   }
 
   async function withdraw(): Promise<void> {
@@ -85,22 +87,35 @@ export function openExchange(desk: Desk, sightings: SightingsFile) {
       desk.tell(`Withdrew ${entryName(id)}. Put the row back to undo that.`);
   }
 
-  async function publish(): Promise<void> {
-    const moves = () => book.ledger.entries.filter((entry) => entry.movedAt !== undefined);
-    const event = eventNow();
-    if (book.ledger.entries.length === 0 || (event === sent.event && moves().length === 0)) return;
-    heard.event = await api.publish(publicationOf(book.ledger, desk.settings, api.clockOffset()));
-    const moved = moves();
-    if (moved.length > 0) book.amend(() => moved.forEach((entry) => delete entry.movedAt));
-    if (moved.length > 0 || heard.event.revision !== desk.roster?.revision) await readRoster();
+  async function publishChanges(): Promise<void> {
+    const { ledger, version } = book;
+    const { settings } = desk;
+    const isUpToDate = version === sent.version && settings === sent.settings;
+    if (ledger.entries.length === 0 || isUpToDate) return;
+    const diff = diffPublication(publicationOf(ledger, settings, api.clockOffset()), sent.snapshot);
+    if (diff) {
+      // If this request fails the server's state is unknown, so the retry must send every row.
+      sent.snapshot = undefined;
+      received.event = await api.publish(diff.request);
+      if (book.ledger.entries.some((entry) => entry.movedAt !== undefined)) {
+        book.amend(({ entries }) => entries.forEach((entry) => delete entry.movedAt));
+      }
+      if (!diff.hasOnlyMotos) await readRoster();
+    }
     const count = headCount(book.ledger);
     if (count !== sent.headCount) desk.tell(`Published ${count}.`);
-    sent = { ...sent, event, headCount: count };
+    sent = {
+      ...sent,
+      snapshot: diff?.snapshot ?? sent.snapshot,
+      version,
+      settings,
+      headCount: count,
+    };
   }
 
   async function callMoto(): Promise<void> {
     const call = JSON.stringify(callNow());
-    if (!heard.event || call === sent.call) return;
+    if (!received.event || call === sent.call) return;
     await api.callMoto(callNow());
     sent.call = call;
   }
@@ -110,13 +125,14 @@ export function openExchange(desk: Desk, sightings: SightingsFile) {
       const stands = await api.decide(result.id, decision).then(Boolean, (error: Error) => {
         if (!isRefusal(error, 'conflict') && !isRefusal(error, 'not_found')) throw error;
         desk.tell(error.message);
-        return false;
+        // not_found means a database restore dropped the result. The decision still applies locally.
+        return isRefusal(error, 'not_found');
       });
       book.amend((ledger) => {
         if (stands && decision.status === 'accepted') takeResult(ledger, result);
         ledger.rulings = ledger.rulings.filter((ruling) => ruling.result.id !== result.id);
       });
-      heard.results = heard.results.filter(({ id }) => id !== result.id);
+      received.results = received.results.filter(({ id }) => id !== result.id);
     }
   }
 
@@ -133,16 +149,16 @@ export function openExchange(desk: Desk, sightings: SightingsFile) {
   }
 
   async function markApplied(): Promise<void> {
-    await api.markApplied(heard.changes.map(({ id }) => id));
+    await api.markApplied(received.changes.map(({ id }) => id));
     // A full page has more behind it.
-    if (heard.changes.length === LIMITS.changesPerCall) heard.revision = undefined;
-    heard.changes = [];
+    if (received.changes.length === LIMITS.changesPerCall) received.revision = undefined;
+    received.changes = [];
   }
 
   return {
-    heard,
+    received,
     listen,
     markApplied,
-    sends: [sendRulings, withdraw, publish, callMoto, sendSightings],
+    sends: [sendRulings, withdraw, publishChanges, callMoto, sendSightings],
   };
 }

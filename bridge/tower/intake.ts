@@ -1,14 +1,17 @@
 /** Notices what the operator has saved, and takes it into the ledger whole or not at all. */
 
+import { join } from 'node:path';
 import { checked } from '../../domain/checked';
 import { publishRequest } from '../../domain/desktop/api';
 import { Refusal } from '../../domain/refusal';
 import { saveSettings, storedSettings } from '../folder/eventFile';
 import { FILES } from '../folder/layout';
-import { folderWatch } from '../folder/savedFiles';
+import { folderWatch, saveMark } from '../folder/savedFiles';
+import { replaceFile } from '../folder/storedFiles';
 import { byId } from '../ledger/ledger';
 import { publicationOf } from '../ledger/publication';
 import { takeLists } from '../ledger/takeLists';
+import { BYTE_ORDER_MARK } from '../sheets/csvText';
 import { refusalOf, Unreadable, type Problem } from '../sheets/problems';
 import type { Desk, Question } from './desk';
 import {
@@ -25,8 +28,6 @@ const NO_LISTS: Problem = {
   message: 'There is no entry list yet. Save one into this folder as CSV.',
   refused: true,
 };
-
-export type Intake = ReturnType<typeof openIntake>;
 
 export function openIntake(desk: Desk) {
   const watch = folderWatch(desk.folder);
@@ -65,6 +66,11 @@ export function openIntake(desk: Desk) {
         return { ...taken, mark: saved.lineupsMark };
       });
       overLimit = false;
+      if (reading && reading.ignoredHeaders.length > 0) {
+        desk.tell(
+          `Columns not used: ${reading.ignoredHeaders.join(', ')}. Assign them with --setup or --column.`,
+        );
+      }
       lineups.news.forEach((line) => desk.tell(line));
     } catch (error) {
       if (!(error instanceof Refusal)) throw error;
@@ -74,6 +80,16 @@ export function openIntake(desk: Desk) {
       );
     }
     saved.done();
+  }
+
+  /** Overwrites lineups.csv only if its current version was fully imported, so no edit is lost. */
+  function replaceLineups(text: string): void {
+    const isImported = () =>
+      lineups?.taken === true && lineups.mark === saveMark(desk.folder, FILES.lineups);
+    if (!lineups || text === desk.book.ledger.lineupsText || !isImported()) return;
+    if (!replaceFile(join(desk.folder, FILES.lineups), BYTE_ORDER_MARK + text, isImported)) return;
+    lineups.mark = watch.ignoreOwnLineupsWrite();
+    desk.book.amend((ledger) => (ledger.lineupsText = text));
   }
 
   function questions(): Question[] {
@@ -92,7 +108,6 @@ export function openIntake(desk: Desk) {
     read,
     questions,
     problems: () => [...refusals, ...lists.problems, ...(lineups?.problems ?? [])],
-    /** The save of lineups.csv that may be written over, if any may. */
-    takenLineups: () => (lineups?.taken ? lineups.mark : undefined),
+    replaceLineups,
   };
 }

@@ -10,7 +10,7 @@ import { drawMotos } from '../lineups/draw';
 import { readLineups } from '../lineups/readLineups';
 import { seatLateEntries } from '../lineups/seating';
 import { picksLost, takeLineups } from '../lineups/takeLineups';
-import { refusalOf, type Problem } from '../sheets/problems';
+import { problemLine, refusalOf, type Problem } from '../sheets/problems';
 import { programAt, type Desk, type Question } from './desk';
 
 export interface LineupsReading {
@@ -41,7 +41,7 @@ function takeFile(desk: Desk, ledger: Ledger, text: string, confirmed: boolean):
     JSON.stringify(ledger.motos) === before
       ? `${FILES.lineups} changes nothing. Its Race and Pick numbers set the order, wherever the rows stand.`
       : `Took the changes in ${FILES.lineups}.`;
-  return { taken, problems: passedOver, news: [outcome] };
+  return { taken, problems: [], news: [outcome, ...passedOver.map(problemLine)] };
 }
 
 /** Deleting the file asks for a new draw, until racing begins. After that it is only written again. */

@@ -41,10 +41,13 @@ export function readLists(files: SavedFile[], before: KeptList[], settings: Even
   const known = new Map(before.map((list) => [list.file, list]));
   const readings = files.map((saved) => readOne(saved, known.get(saved.file), settings));
   const { riders, problems } = gatherRiders(readings.flatMap(({ list }) => list?.rows ?? []));
+  const firstReadings = readings.filter(({ kept }) => kept && !known.has(kept.file));
   return {
     lists: readings.flatMap(({ kept }) => kept ?? []),
     riders,
     problems: [...readings.flatMap((reading) => reading.problems), ...problems],
+    /** Only of files read for the first time, so that the notice is printed once. */
+    ignoredHeaders: [...new Set(firstReadings.flatMap(({ list }) => list?.ignoredHeaders ?? []))],
     doubtfulDate: readings.map(({ list }) => list?.doubtfulDate).find(Boolean),
   };
 }

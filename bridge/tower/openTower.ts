@@ -54,8 +54,8 @@ function towerAt(desk: Desk) {
   const sightings = openSightings(desk.folder);
   const intake = openIntake(desk);
   const exchange = openExchange(desk, sightings);
-  const paperwork = openPaperwork(desk);
-  const controls = openControls(desk, () => exchange.heard.results);
+  const paperwork = openPaperwork(desk, intake.replaceLineups);
+  const controls = openControls(desk, () => exchange.received.results);
   const warnings = keptUntilChange(desk, () =>
     gateWarnings(desk.book.ledger, programAt(desk), desk.settings.gateSize),
   );
@@ -78,8 +78,8 @@ function towerAt(desk: Desk) {
     for (const send of exchange.sends)
       if (heard && !isRefusal(failure, 'unavailable')) await attempt(send);
     await attempt(paperwork.writeReports);
-    await attempt(() => paperwork.writeLineups(intake.takenLineups()));
-    const { changes } = exchange.heard;
+    await attempt(paperwork.writeLineups);
+    const { changes } = exchange.received;
     if (heard && logChanges && changes.length > 0) {
       await attempt(() => paperwork.logChanges(changes) && exchange.markApplied());
     }
@@ -93,7 +93,7 @@ function towerAt(desk: Desk) {
     issueCodes: () => issueCodes(desk.api, desk.settings),
     status: () => ({
       settings: desk.settings,
-      published: exchange.heard.event,
+      published: exchange.received.event,
       roster: desk.roster,
       /** What went wrong in the last turn. */
       trouble,

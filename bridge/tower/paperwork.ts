@@ -4,18 +4,18 @@ import { existsSync } from 'node:fs';
 import { join } from 'node:path';
 import type { UnappliedChange } from '../../domain/desktop/api';
 import { FILES } from '../folder/layout';
-import { saveMark } from '../folder/savedFiles';
 import { replaceFile } from '../folder/storedFiles';
 import { lineupRows } from '../lineups/lineupRows';
 import { appendChanges } from '../out/changesFile';
 import { changeLine } from '../out/changeWords';
-import { checkInRows, competitorRows, resultRows } from '../out/reports';
+import { buildCompetitorRows } from '../out/competitors';
+import { checkInRows, resultRows } from '../out/reports';
 import { BYTE_ORDER_MARK, csvText } from '../sheets/csvText';
 import { keptUntilChange, programAt, type Desk } from './desk';
 
 const LOCKED = ['EBUSY', 'EPERM', 'EACCES'];
 
-export function openPaperwork(desk: Desk) {
+export function openPaperwork(desk: Desk, replaceLineups: (text: string) => void) {
   const { folder, book } = desk;
   const written = new Map<string, string>();
   const unwritten = new Map<string, string>();
@@ -27,7 +27,7 @@ export function openPaperwork(desk: Desk) {
     if (desk.roster) {
       reports.set(
         FILES.competitors,
-        csvText(competitorRows(desk.roster, program, desk.settings.columns)),
+        csvText(buildCompetitorRows(desk.roster, program, desk.settings.columns)),
       );
       reports.set(FILES.checkIn, csvText(checkInRows(desk.roster, program)));
     }
@@ -54,15 +54,9 @@ export function openPaperwork(desk: Desk) {
   return {
     waiting: () => [...unwritten.values()],
 
-    /** `takenMark` is the save that the ledger already holds. Any other is the operator's to keep. */
-    writeLineups(takenMark: string | undefined): void {
-      attempt(FILES.lineups, (path) => {
-        const text = sheets().lineups;
-        const isTaken = () => saveMark(folder, FILES.lineups) === takenMark;
-        if (!text || text === book.ledger.lineupsText || !isTaken()) return;
-        if (replaceFile(path, BYTE_ORDER_MARK + text, isTaken))
-          book.amend((ledger) => (ledger.lineupsText = text));
-      });
+    writeLineups(): void {
+      const { lineups } = sheets();
+      if (lineups) attempt(FILES.lineups, () => replaceLineups(lineups));
     },
 
     writeReports(): void {

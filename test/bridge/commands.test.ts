@@ -20,6 +20,7 @@ test('a folder of bare lists publishes with no terminal, and publishing again ch
   });
   const link = await newLink();
   const first = await publish(folder, link);
+  expect(first.stderr).toContain('Columns not used: POS.');
   const phone = await promoterPhone(track, first.promoterCode);
   await phone.checkIn('1', '450');
   const revision = () => track.sql('select revision from events where id = $1', [first.eventId]);
@@ -114,7 +115,13 @@ test.each([
     'entries/Sunday.xlsx: This is a workbook. Open it in your spreadsheet and save it as CSV.',
   ],
   ['no list', {}, [], {}, 'There is no entry list yet.'],
-  ['a date that could be two', undefined, ['--date', '03/04/2031'], {}, 'written YYYY-MM-DD'],
+  [
+    'a date that could be two',
+    undefined,
+    ['--date', '03/04/2031'],
+    {},
+    'Write its month in words.',
+  ],
   ['a wrong key', undefined, [], { key: 'wrong' }, 'Check GATEHAND_DESKTOP_KEY.'],
   [
     'a damaged ledger',

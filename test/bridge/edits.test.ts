@@ -192,3 +192,14 @@ test('lists that together pass the limit are refused, and the event goes on as i
   const { day, entry } = await phone.look();
   expect([day.entries.size, entry('7').hometown]).toEqual([9, 'Anoka']);
 });
+
+test("out/competitors.csv gives back the club's own columns as they came", async () => {
+  const list =
+    'No,Class,FirstName,LastName,CarRegistration,DriverRegistration,Transponder1,Transponder2,Additional1,Additional2\n23,Open,Jo,Smith,0a1b,4e5f,111,222,Paid,\n';
+  const { folder, bridge, phone } = await trackside(track, { [LIST]: list });
+  await phone.edit('23', { transponderId: '333', hometown: 'Elko' });
+  await bridge.turn();
+  expect(folder.rows('out/competitors.csv')).toMatchObject([
+    { ...folder.rows(LIST)[0], Transponder1: '333', Additional2: 'Elko' },
+  ]);
+});

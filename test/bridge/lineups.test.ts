@@ -142,12 +142,12 @@ test('a deleted row takes a rider out of that one moto', async () => {
 test('a half-written file removes no pick and no moto without a yes', async () => {
   const { folder, bridge, phone } = await trackside(track);
   const whole = folder.text(LINEUPS);
-  const { revision } = bridge.status().roster;
+  const revision = await phone.getRevision();
   const lastRow = whole.trimEnd().lastIndexOf('\r');
   for (let length = 0; length < lastRow; length += 3) {
     folder.save(LINEUPS, whole.slice(0, length), new Date(0));
     await bridge.turn();
-    expect(bridge.status().roster.revision, `cut at ${length}`).toBe(revision);
+    expect(await phone.getRevision(), `cut at ${length}`).toBe(revision);
   }
 
   folder.save(LINEUPS, whole.slice(0, whole.indexOf('3,250 B,Moto 2')));

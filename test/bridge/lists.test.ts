@@ -95,6 +95,19 @@ describe('one list, however it is saved', () => {
         ],
         ...ROWS,
       ]),
+      'from a web form': csv([
+        [
+          'Bike Number',
+          'Division',
+          'Name (First)',
+          'Name (Last)',
+          'City/State',
+          'Transponder # (if any)',
+          'Member ID',
+          'Expiry (YYYY-MM-DD)',
+        ],
+        ...ROWS,
+      ]),
       'with city and state apart': reshaped(HEADER.toSpliced(4, 1, 'City', 'State'), (row) =>
         row.toSpliced(4, 1, ...row[4].split(', ')),
       ),
@@ -237,6 +250,13 @@ test('a bad optional cell is named and costs only itself, and a row that gives n
     'Open.csv, row 6: "12345 Rex Hale" is not entered. Race number can have at most 4 characters.',
     'Open.csv, row 7: "Total: 3" is not entered. Race number is required.',
   ]);
+});
+
+test('a totals row is skipped, but a rider with the last name Total is entered', () => {
+  expect(read('No,Name\n23,Jo Total\n1,Total\n')).toMatchObject({
+    entries: [{ number: '23', lastName: 'Total' }],
+    problems: ['Open.csv, row 3: This row is a total, so it is not entered.'],
+  });
 });
 
 test("dates are not guessed where the column can't tell, and the column outranks an old answer", () => {

@@ -70,14 +70,14 @@ test('a list cut off at any byte changes nothing on the phones', async () => {
   const { folder, bridge, phone } = await trackside(track);
   await phone.edit('41', { transponderId: '777' });
   await bridge.turn();
-  const { revision } = bridge.status().roster;
+  const revision = await phone.getRevision();
 
   const lastRowDeleted = SUNDAY.indexOf('905,');
   for (let length = 0; length <= SUNDAY.length; length += 1) {
     if (length === lastRowDeleted || length === lastRowDeleted - 1) continue;
     folder.save(LIST, SUNDAY.slice(0, length), LONG_AGO);
     await bridge.turn();
-    expect(bridge.status().roster.revision, `cut at ${length}`).toBe(revision);
+    expect(await phone.getRevision(), `cut at ${length}`).toBe(revision);
   }
   expect(bridge.status()).toMatchObject({ questions: [], problems: [] });
 }, 120_000);

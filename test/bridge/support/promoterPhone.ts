@@ -37,6 +37,7 @@ export async function promoterPhone(track, promoterCode) {
   return {
     look,
     write: member.write,
+    getRevision: async () => (await member.client.readDay(eventId)).revision,
     gate: async (race) => (await look()).gate(race),
     entry: async (...who) => (await look()).entry(...who),
     checkIn: async (...who) =>
