@@ -11,6 +11,9 @@ export interface Caller {
   now: Date;
 }
 
+/** `session_holder` raises the same text. Batches report it per caller, since raising fails them all. */
+export const SESSION_ENDED_MESSAGE = 'Your session has ended. Sign in again.';
+
 export function asUser<Result>(caller: Caller, work: (tx: Transaction) => Promise<Result>) {
   return caller.database.transaction((tx) => {
     tx.send('select act_as_user($1, $2)', [hashOf(caller.bearer), caller.now]);

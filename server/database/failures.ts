@@ -6,7 +6,8 @@ import { Refusal, type RefusalCode } from '../../domain/refusal';
 const RAISED_BY_REFUSE = 'GH000';
 const INSUFFICIENT_PRIVILEGE = '42501';
 const UNIQUE_VIOLATION = '23505';
-const NAMED_BY_DEVICES = ['results', 'lost_edits'];
+const LOCK_NOT_AVAILABLE = '55P03';
+const TABLES_KEYED_BY_WRITE_ID = ['results', 'lost_edits', 'receipts'];
 // Connection, login, missing database, rollback, resources, lock, shutdown, I/O, read-only standby.
 const PASSING = /^(08|28|3D|40|53|55|57|58|25006|25P03)/;
 
@@ -19,6 +20,12 @@ export function explainStartFailure(failure: unknown): never {
   );
 }
 
+/** Whether `failure`, as thrown by `explainFailure`, was caused by `lock_timeout`. */
+export function isLockTimeout(failure: unknown): boolean {
+  const cause = failure instanceof Refusal ? failure.cause : undefined;
+  return cause instanceof pg.DatabaseError && cause.code === LOCK_NOT_AVAILABLE;
+}
+
 export function explainFailure(failure: unknown): never {
   if (failure instanceof pg.DatabaseError && !PASSING.test(failure.code ?? '')) {
     if (failure.code === RAISED_BY_REFUSE) {
@@ -27,8 +34,11 @@ export function explainFailure(failure: unknown): never {
     if (failure.code === INSUFFICIENT_PRIVILEGE) {
       throw new Refusal('forbidden', "Your role can't make that change.");
     }
-    // Results and notices take their ids from the write's, which another user may have used.
-    if (failure.code === UNIQUE_VIOLATION && NAMED_BY_DEVICES.includes(failure.table ?? '')) {
+    // Another user, or a concurrent write to another event, has used the same write id.
+    if (
+      failure.code === UNIQUE_VIOLATION &&
+      TABLES_KEYED_BY_WRITE_ID.includes(failure.table ?? '')
+    ) {
       throw new Refusal('conflict', 'That Idempotency-Key belongs to another change.');
     }
     throw failure;

@@ -3,8 +3,8 @@
 import { setImmediate } from 'node:timers';
 import DataLoader from 'dataloader';
 import type { Role } from '../../domain/records';
-import { notMember } from '../../domain/refusal';
-import { asUser, type Caller } from '../database/actors';
+import { notMember, Refusal } from '../../domain/refusal';
+import { SESSION_ENDED_MESSAGE, type Caller } from '../database/actors';
 import { perDatabase } from '../database/database';
 import { hashOf } from '../secrets';
 
@@ -38,8 +38,7 @@ const lookout = perDatabase(
 
 export async function glanceAt(caller: Caller, eventId: string): Promise<Glance> {
   const sight = await lookout(caller.database).load({ caller, eventId });
-  // An ended session must not fail the polls that it came with, so it is refused on its own.
-  if (!sight.signedIn) await asUser(caller, async () => {});
+  if (!sight.signedIn) throw new Refusal('signed_out', SESSION_ENDED_MESSAGE);
   if (sight.role === null) throw notMember();
   return sight;
 }

@@ -1,24 +1,32 @@
 /** Runs independent queued writes exactly once each, in one transaction of two round trips. */
 
+import type { WriteReply } from '../../domain/api';
 import { applyChanges, emptyDay, type Rows } from '../../domain/raceDay';
 import type { RaceEvent, Role } from '../../domain/records';
 import { notMember, Refusal, type RefusalCode } from '../../domain/refusal';
 import { runWrite, type Write } from '../../domain/writes';
-import type { Caller } from '../database/actors';
+import { SESSION_ENDED_MESSAGE, type Caller } from '../database/actors';
 import type { Database } from '../database/database';
 import { encodeChanges } from '../database/saveChanges';
 import { hashOf } from '../secrets';
 import { detailOf } from './writeNeeds';
 
-interface Verdict {
-  overruled?: string;
-  refused?: { code: RefusalCode; message: string };
+interface RefusedAnswer {
+  refused: { code: RefusalCode; message: string };
 }
 
-export type Answer = Verdict & { revision: number };
+type Verdict = Pick<WriteReply, 'overruled'> | RefusedAnswer;
+
+export type Answer = WriteReply | RefusedAnswer;
+
+/** Never stored as a receipt: the device resends the write after the user signs in again. */
+const SIGNED_OUT_ANSWER: Answer = {
+  refused: { code: 'signed_out', message: SESSION_ENDED_MESSAGE },
+};
 
 interface Opening {
-  userId: string;
+  /** Null, like every other field, if the session has ended. */
+  userId: string | null;
   role: Role | null;
   /** Only its id, for someone who is not on its staff. */
   event: RaceEvent | null;
@@ -38,7 +46,7 @@ function decide(
   { userId, role, rows }: Opening,
 ): { verdict: Verdict; changes?: object } {
   try {
-    if (!role) throw notMember();
+    if (!userId || !role) throw notMember();
     const day = applyChanges(emptyDay(event), rows);
     const { changes, overruled } = runWrite(day, write, { userId, role });
     return { verdict: { overruled }, changes: encodeChanges(day, changes) };
@@ -86,7 +94,8 @@ export async function performTogether(
     return { openings, finishing };
   });
   const receipts = await finishing;
-  return openings.map(
-    ({ event, answer }) => answer ?? (event ? receipts.shift()?.answer : undefined),
-  );
+  return openings.map(({ userId, event, answer }) => {
+    if (!userId) return SIGNED_OUT_ANSWER;
+    return answer ?? (event ? receipts.shift()?.answer : undefined);
+  });
 }

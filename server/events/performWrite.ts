@@ -9,6 +9,7 @@ import { cappedAt } from '../../domain/stamps';
 import { definitionOf, type Write } from '../../domain/writes';
 import type { Caller } from '../database/actors';
 import { perDatabase } from '../database/database';
+import { isLockTimeout } from '../database/failures';
 import { eventMarkOf } from '../desktop/derivedIds';
 import { openLanes } from './lanes';
 import { performTogether, type Answer, type Delivery } from './performTogether';
@@ -21,7 +22,7 @@ const isOutage = (failure: unknown) => isRefusal(failure, 'unavailable');
  * hold one connection between them rather than the whole pool.
  */
 const lanesOf = perDatabase((database) => {
-  // The lanes that are ready at the same moment share a transaction, which waits for no lock.
+  // The lanes that are ready at the same moment share a transaction, which skips locked events.
   const abreast = new DataLoader<Delivery, Answer | undefined>(
     (group) => performTogether(database, group, { wait: false }),
     { cache: false, maxBatchSize: 100, batchScheduleFn: setImmediate },
@@ -32,8 +33,8 @@ const lanesOf = perDatabase((database) => {
       const answers = await Promise.all(group.map((delivery) => abreast.load(delivery)));
       if (!answers.includes(undefined)) return answers;
     } catch (failure) {
-      // Anything else may have been the fault of another event's write.
-      if (isOutage(failure)) throw failure;
+      // Any other failure, a lock timeout included, may be caused by another event's write.
+      if (isOutage(failure) && !isLockTimeout(failure)) throw failure;
     }
     return performTogether(database, group, { wait: true });
   }
@@ -51,7 +52,6 @@ export async function performWrite(caller: Caller, sent: Write): Promise<WriteRe
   const inLane = lanesOf(caller.database);
   const answer = await inLane(eventMarkOf(write.targetId), { caller, write });
   if (!answer) throw notFound(definitionOf(write.kind).target);
-  const { refused, ...reply } = answer;
-  if (refused) throw new Refusal(refused.code, refused.message);
-  return reply;
+  if ('refused' in answer) throw new Refusal(answer.refused.code, answer.refused.message);
+  return answer;
 }

@@ -23,15 +23,23 @@ end $$;
 revoke execute on function lock_event_of from public;
 grant execute on function lock_event_of to gatehand_race;
 
+-- Returns one row per write. The row is all null if the write's session has ended.
 create function begin_writes(writes jsonb, wait boolean)
 returns table ("userId" uuid, role text, event json, answer jsonb, rows json) language plpgsql as $$
 declare
   write jsonb;
   locked record;
 begin
-  for place in 0 .. jsonb_array_length(writes) - 1 loop
-    write := writes -> place;
-    "userId" := act_as_user(decode(write ->> 'hash', 'hex'), (write ->> 'now')::timestamptz);
+  -- Without `wait`, the transaction may lock several events, so no row lock may block it for long.
+  if not wait then set local lock_timeout = '100ms'; end if;
+  for write_index in 0 .. jsonb_array_length(writes) - 1 loop
+    write := writes -> write_index;
+    "userId" := live_session(decode(write ->> 'hash', 'hex'), (write ->> 'now')::timestamptz);
+    if "userId" is null then
+      return query select null::uuid, null::text, null::json, null::jsonb, null::json;
+      continue;
+    end if;
+    "userId" := name_actor('gatehand.user_id', "userId");
     locked := lock_event_of(write ->> 'targetId', wait);
     role := locked.role;
     event := locked.event;
