@@ -195,6 +195,28 @@ inBothWorlds('gates, transfers and results', (world) => {
     });
   });
 
+  test('a rider who joins a class between its motos picks last in the second only', async () => {
+    const { transfer, plates } = await raceDay(
+      smallEventWith({ motos: { 'vet-m1': { status: 'racing' }, 'vet-m2': { status: 'onGate' } } }),
+    );
+    await transfer('open-7', 'vet');
+    expect(await plates('vet-m1')).toEqual(['23', '41', '52']);
+    expect(await plates('vet-m2')).toEqual(['23', '41', '52', '7']);
+  });
+
+  test('motos that share a gate are scored separately', async () => {
+    const { idOf, desktop, promoter } = await raceDay(
+      smallEventWith({ motos: { 'women-m1': { order: 2 } } }),
+    );
+    const submitResult = (...entryIds) =>
+      promoter.write('submitResult', idOf('motos', 'women-m1'), {
+        rows: entryIds.map((id) => ({ entryId: idOf('entries', id), place: null, flag: 'dns' })),
+      });
+    await refused(submitResult('women-07', 'women-118', 'vet-23'), 'incomplete', 'not in the moto');
+    await submitResult('women-07', 'women-118');
+    expect(await desktop.submittedResults()).toHaveLength(1);
+  });
+
   test('a rider who transfers back keeps their pick in a moto that was red-flagged', async () => {
     const { desktop, transfer, plates } = await raceDay(
       smallEventWith({ motos: { 'open-m1': { status: 'racing' } } }),

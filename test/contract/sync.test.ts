@@ -177,4 +177,16 @@ inBothWorlds('reads, receipts and conflicts', (world) => {
       ['frameNumber', 'JH2PE07', 'VBKA123', 'Sky'],
     ]);
   });
+
+  test("a removed member's write stays refused when it is repeated after they have rejoined", async () => {
+    const { eventId, hire, idOf } = await world.track.publish();
+    const [promoter, member] = [await hire('promoter'), await hire('checkin')];
+    const writeId = randomUUID();
+    const sendCheckIn = () =>
+      member.write('checkIn', idOf('entries', 'open-7'), { checkedIn: true }, { id: writeId });
+    await promoter.client.removeMember(eventId, member.user.id);
+    await refused(sendCheckIn(), 'not_member');
+    await member.client.joinEvent((await promoter.client.listStaff(eventId)).joinCode);
+    await refused(sendCheckIn(), 'not_member');
+  });
 });
