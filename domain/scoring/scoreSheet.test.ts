@@ -1,5 +1,6 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
+import { unscored } from '../results';
 import { addMark, rowsOf, sheetOf } from './scoreSheet';
 
 const each = (kind, ids) => [...ids].map((id) => ({ kind, id }));
@@ -63,4 +64,9 @@ test('by laps, a lapped rider who crosses right behind the winner still comes af
     flagged: [{ id: 'd', flag: 'dnf' }],
     crossings: [],
   });
+});
+
+test('finishing by laps flags nobody, so a rider with no crossing stays unscored', () => {
+  const rows = rowsOf(sheetOf([{ kind: 'cross', id: 'starter' }, { kind: 'chequered' }]));
+  expect(unscored(['starter', 'absent'], rows)).toEqual(['absent']);
 });

@@ -111,4 +111,28 @@ inBothWorlds('accounts and staff', (world) => {
     await client.changeRole(eventId, user.id, 'announcer');
     expect(await client.listEvents()).toMatchObject([{ role: 'announcer' }]);
   });
+
+  test('new join codes never contain 0, O, 1, I or L', async () => {
+    const { eventId, hire } = await world.track.publish();
+    const { client } = await hire('promoter');
+    for (let codeCount = 0; codeCount < 50; codeCount += 1) {
+      expect((await client.regenerateJoinCode(eventId)).joinCode).toMatch(/^[^0O1IL]{6}$/);
+    }
+  });
+
+  test.each(['stager', 'announcer', 'scorer'])(
+    "a scanned card is absent from the %s role's incremental read",
+    async (role) => {
+      const { eventId, hire, idOf } = await world.track.publish();
+      const [promoter, reader] = [await hire('promoter'), await hire(role)];
+      const { cursor } = await reader.client.readDay(eventId);
+      const card = { memberNumber: '1122334', memberExpiry: '2025-12-31', scannedName: 'Joanna' };
+
+      await promoter.write('verifyMembership', idOf('entries', 'open-23'), card);
+
+      expect((await reader.client.readDay(eventId, cursor)).changes.racers).toMatchObject([
+        { memberNumber: '', memberExpiry: null, scannedName: '' },
+      ]);
+    },
+  );
 });

@@ -189,4 +189,15 @@ inBothWorlds('reads, receipts and conflicts', (world) => {
     await member.client.joinEvent((await promoter.client.listStaff(eventId)).joinCode);
     await refused(sendCheckIn(), 'not_member');
   });
+
+  test('a publish that omits rows deletes none of them', async () => {
+    const { eventId, hire, desktop } = await world.track.publish();
+    const promoter = await hire('promoter');
+    const expectedDay = await promoter.day(eventId);
+    const { name, date, track } = expectedDay.event;
+
+    await desktop.publish({ name, date, track, classes: [], racers: [], entries: [], motos: [] });
+
+    expect(await promoter.day(eventId)).toEqual(expectedDay);
+  });
 });

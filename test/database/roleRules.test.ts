@@ -48,6 +48,8 @@ const MATRIX = [
   ['seat a 41st rider', ['promoter'], transferTo('full', 41)],
   ['submit a result', ['promoter', 'scorer'], submit('submitted')],
   ['submit a result as accepted', NOBODY, submit('accepted')],
+  ['accept a result', NOBODY, set('results', "status = 'accepted'")],
+  ['rewrite a result', NOBODY, set('results', "rows = '[]'")],
   ['reorder picks', NOBODY, set('picks', 'position = position + 1')],
   ['drop picks', NOBODY, wipe('picks')],
   ['delete entries', NOBODY, wipe('entries')],
@@ -69,10 +71,17 @@ const MATRIX = [
     ROLES,
     read(table),
   ]),
+  ['read results', ROLES, read('results')],
+  ['read dropped picks', ROLES, read('dropped_picks')],
+  ['read a conflict notice about a member number', DESK, read('lost_edits')],
   ['read the event', ROLES, () => `select from events where id = '${event.eventId}'`],
   ['read member cards', DESK, read('member_cards')],
   ['read the join code', ['promoter'], read('join_codes')],
-  ["read the desk's receipt", ['checkin'], read('receipts')],
+  [
+    "read the desk's receipt",
+    ['checkin'],
+    () => `select from receipts where user_id = '${crew.checkin.user.id}'`,
+  ],
   ['erase a receipt', NOBODY, wipe('receipts')],
   [
     'add themselves to the staff',
@@ -87,12 +96,28 @@ const MATRIX = [
   ['rewrite the rules', NOBODY, () => "update field_rules set roles = '{announcer}'"],
   ['read the log', ['promoter'], read('change_log')],
   ["read the desktop's copies", NOBODY, read('desktop_copies')],
-  ...['users', 'sessions', 'desktops', 'attempts'].map((table) => [
+  ...['users', 'sessions', 'sign_in_codes', 'desktops', 'attempts'].map((table) => [
     `read ${table}`,
     NOBODY,
     () => `select from ${table}`,
   ]),
 ];
+
+/** A read is only shown to be denied if its table has a row. */
+async function populateRemainingTables() {
+  const { write, client } = crew.promoter;
+  const { idOf } = event;
+  // Populates dropped_picks, results, lost_edits and sign_in_codes, in that order.
+  await write('transferClass', idOf('entries', 'women-07'), { classId: idOf('classes', 'pit') });
+  await write('submitResult', idOf('motos', 'women-m1'), {
+    rows: [{ entryId: idOf('entries', 'women-118'), place: 1, flag: 'finished' }],
+  });
+  await write('editRacer', idOf('racers', 'r7'), {
+    fields: { memberNumber: '5500001' },
+    seen: { memberNumber: 'outdated' },
+  });
+  await client.requestCode('pending@example.com');
+}
 
 asEachDatabaseUser((world) => {
   beforeAll(async () => {
@@ -105,6 +130,7 @@ asEachDatabaseUser((world) => {
     await crew.promoter.client.removeMember(event.eventId, crew.removed.user.id);
     crew.otherDesktop = { key: (await track.publish()).key };
     await crew.checkin.write('checkIn', event.idOf('entries', 'open-7'), { checkedIn: true });
+    await populateRemainingTables();
     await event.desktop.reportSightings([
       { transponderId: '1', seenAt: track.now().toISOString() },
     ]);
@@ -123,13 +149,22 @@ asEachDatabaseUser((world) => {
       track,
       crew.promoter,
       `update racers set bike_brand = 'KTM', notes = '' where id = '${event.idOf('racers', 'r23')}'`,
-      "select field, new_value, user_id from change_log where entity = 'racer' order by field",
+      `select field, new_value, user_id from change_log
+       where entity_id = '${event.idOf('racers', 'r23')}' order by field`,
     );
     expect(rows).toEqual([
       { field: 'bikeBrand', new_value: 'KTM', user_id: crew.promoter.user.id },
       { field: 'notes', new_value: '', user_id: crew.promoter.user.id },
     ]);
   });
+
+  test.each(['events', 'racers', 'member_cards', 'entries', 'change_log', 'receipts'])(
+    'the sign-in role gatehand_door cannot read %s',
+    async (table) => {
+      const statements = ['set local role gatehand_door', `select from ${table}`];
+      expect(await isAllowed(track, crew.promoter, ...statements)).toBe(false);
+    },
+  );
 
   test('every table that names an event has row security', async () => {
     const tables = await track.sql(

@@ -76,3 +76,15 @@ test.each([
   expect(await shift.shelves.drafts.names()).toEqual([]);
   expect([phone.logged(), phone.kept()]).toEqual([[], [0, 1, 1]]);
 });
+
+test('the session and the device settings are stored with the format version', async () => {
+  const { storage } = await phoneWithUnsentWork();
+  createDeviceSettings(deviceShelf(storage)).change({ theme: 'dark' });
+  await pass();
+
+  expect(JSON.parse(await readVault())).toMatchObject({ format: 1 });
+  expect(JSON.parse(storage.values.get('gatehand/device/theme'))).toEqual({
+    format: 1,
+    value: 'dark',
+  });
+});

@@ -2,9 +2,11 @@ import { randomUUID } from 'node:crypto';
 import { expect, onTestFinished, test } from 'vitest';
 import { applyChanges, emptyDay } from '../../domain/raceDay';
 import { THROTTLES } from '../../server/accounts/throttles';
+import { hashOf } from '../../server/secrets';
 import { refused } from '../contract/worlds';
 import { uniqueEmail } from '../support/crew';
 import { createOwnedDatabase } from '../support/databaseUsers';
+import { callRoute } from '../support/everyRoute';
 import { createTestDatabase, openTrack } from '../support/track';
 import { openPostOffice } from './postOffice';
 import { spawnServer, startServer } from './serverProcess';
@@ -65,3 +67,25 @@ test('a blank HOST means loopback, as an unset one does', async () => {
   const { origin } = await startServer({ DATABASE_URL: url, HOST: '' });
   expect(new URL(origin).hostname).toBe('127.0.0.1');
 });
+
+test.each([
+  ['', '127.0.0.1'],
+  ['127.0.0.1', '203.0.113.1'],
+])(
+  'with TRUST_PROXY=%j, a forwarded request is throttled as %s',
+  async (trustProxy, expectedAddress) => {
+    const track = await openTrack();
+    onTestFinished(track.close);
+    const server = await startServer({ DATABASE_URL: track.databaseUrl, TRUST_PROXY: trustProxy });
+
+    await callRoute({ ...track, origin: server.origin }, 'POST /auth/code', undefined, {
+      body: { email: uniqueEmail() },
+      headers: { 'x-forwarded-for': '203.0.113.1' },
+    });
+
+    const throttleKey = hashOf(`codesFromAddress ${expectedAddress}`);
+    expect(await track.sql('select from attempts where key_hash = $1', [throttleKey])).toHaveLength(
+      1,
+    );
+  },
+);

@@ -153,3 +153,15 @@ test('the OpenAPI document describes both the staff and the desktop calls', asyn
   expect(bodyOf(paths['/api/entries/{id}/checkin'].post).required).toEqual(['checkedIn', 'at']);
   expect(bodyOf(paths['/api/desktop/events/{id}'].put).properties.entries.maxItems).toBe(10_000);
 });
+
+test("deleting an account keeps that user's change log rows and anonymises them", async () => {
+  const { hire, idOf, desktop } = await track.publish();
+  const member = await hire('checkin');
+  await member.write('checkIn', idOf('entries', 'open-23'), { checkedIn: true });
+
+  await member.client.deleteAccount();
+
+  expect(await desktop.unappliedChanges()).toMatchObject([
+    { field: 'checkedIn', newValue: 'true', userId: null, userName: null },
+  ]);
+});
