@@ -59,7 +59,10 @@ export function desktopApi({ server, key }: DesktopLink, ownEventId: string) {
       call(shapes.revisionReply, 'PUT', '/current-moto', request),
     reportSightings: (sightings: shapes.SeenTransponder[]) =>
       call(shapes.revisionReply, 'POST', '/sightings', { sightings }),
-    roster: () => call(shapes.rosterReply, 'GET', '/roster'),
+    roster(cursor?: string) {
+      const query = cursor ? `?cursor=${encodeURIComponent(cursor)}` : '';
+      return call(shapes.rosterReply, 'GET', `/roster${query}`);
+    },
     unappliedChanges: async () => (await call(shapes.changesReply, 'GET', '/changes')).changes,
     markApplied: (ids: string[]) => call(okReply, 'POST', '/changes/applied', { ids }),
     submittedResults: async () => (await call(shapes.resultsReply, 'GET', '/results')).results,

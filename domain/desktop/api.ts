@@ -115,6 +115,10 @@ export const decisionRequest = z.discriminatedUnion('status', [
 
 /** The event as it stands with every phone's work in it. */
 export const rosterReply = revisionReply.extend({
+  /** Pass it as the `cursor` query parameter to receive only the rows changed since this reply. */
+  cursor: z.string(),
+  /** True when the lists are complete: the request had no cursor, or one that is no longer valid. */
+  whole: z.boolean(),
   currentMotoId: z.string().nullable(),
   classes: z.array(RECORDS.classes),
   racers: z.array(RECORDS.racers),

@@ -1,14 +1,12 @@
 /** What the phones have done, told to the desktop in its own ids. */
 
 import type { LoggedChange } from '../../domain/api';
-import { groupBy } from '../../domain/collections';
-import type { Roster, SubmittedResult, UnappliedChange } from '../../domain/desktop/api';
-import { entryCode } from '../../domain/entryCodes';
+import type { SubmittedResult, UnappliedChange } from '../../domain/desktop/api';
 import { LIMITS } from '../../domain/limits';
 import { pickEnds } from '../../domain/lineups';
 import { IN_EVENT, selectRows } from '../database/selects';
 import { CHANGE_COLUMNS } from '../events/activity';
-import { currentRevision, loadDay, ownIds, type DesktopEvent } from './desktopEvent';
+import { loadDay, ownIds, type DesktopEvent } from './desktopEvent';
 
 /** The oldest first, up to one call's worth. Marking them applied brings the next. */
 export async function unappliedChanges(entered: DesktopEvent): Promise<UnappliedChange[]> {
@@ -73,49 +71,4 @@ export async function submittedResults(entered: DesktopEvent): Promise<Submitted
     rows: result.rows.map((row) => ({ ...row, entryId: own(row.entryId) })),
     scorerName: scorers[index]?.name ?? null,
   }));
-}
-
-const ROSTER_ROWS = selectRows(
-  {
-    classes: IN_EVENT,
-    racers: IN_EVENT,
-    entries: IN_EVENT,
-    motos: `${IN_EVENT} order by t."order"`,
-    picks: `${IN_EVENT} order by t.position`,
-  },
-  { stamps: false },
-);
-
-export async function readRoster(entered: DesktopEvent): Promise<Roster> {
-  const day = await loadDay(entered, ROSTER_ROWS);
-  const own = await ownIds(
-    entered,
-    [day.classes, day.racers, day.entries, day.motos].flatMap((table) => [...table.keys()]),
-  );
-  const picks = groupBy(day.picks.values(), (pick) => pick.motoId);
-  return {
-    ...(await currentRevision(entered)),
-    currentMotoId: day.event.currentMotoId && own(day.event.currentMotoId),
-    classes: [...day.classes.values()].map((raceClass) => ({
-      ...raceClass,
-      id: own(raceClass.id),
-    })),
-    racers: [...day.racers.values()].map((racer) => ({ ...racer, id: own(racer.id) })),
-    entries: [...day.entries.values()].map((entry) => ({
-      ...entry,
-      id: own(entry.id),
-      racerId: own(entry.racerId),
-      classId: own(entry.classId),
-      code: entryCode(entry.id),
-    })),
-    motos: [...day.motos.values()].map((moto) => ({
-      ...moto,
-      id: own(moto.id),
-      classId: own(moto.classId),
-      picks: (picks.get(moto.id) ?? []).map(({ entryId, presence }) => ({
-        entryId: own(entryId),
-        presence,
-      })),
-    })),
-  };
 }

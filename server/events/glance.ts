@@ -43,13 +43,15 @@ export async function glanceAt(caller: Caller, eventId: string): Promise<Glance>
   return sight;
 }
 
+type CursorState = Omit<Vantage, 'role'> & { role: Role | 'desktop' };
+
 /** Names what a reader holds: this history of the event, up to this revision, as this role sees it. */
-export function cursorOf({ lineage, role, revision }: Vantage): string {
+export function cursorOf({ lineage, role, revision }: CursorState): string {
   return `${lineage}.${role}.${revision}`;
 }
 
 /** The revision that a cursor has reached, or nothing when its holder must read everything again. */
-export function revisionHeld(cursor: string | undefined, now: Vantage): number | undefined {
+export function revisionHeld(cursor: string | undefined, now: CursorState): number | undefined {
   const revision = Number(/\d+$/.exec(cursor ?? '')?.[0]);
   const usable = revision <= now.revision && cursor === cursorOf({ ...now, revision });
   return usable ? revision : undefined;

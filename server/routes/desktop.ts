@@ -1,15 +1,16 @@
 /** The interface for scoring programs. `:id` is the desktop's own id for the event. */
 
 import type { FastifyRequest } from 'fastify';
-import type { z } from 'zod';
+import { z } from 'zod';
 import { okReply } from '../../domain/api';
 import * as shapes from '../../domain/desktop/api';
-import { recordId } from '../../domain/fields';
+import { recordId, text } from '../../domain/fields';
 import { LIMITS } from '../../domain/limits';
 import { currentRevision, inDesktopEvent, type DesktopEvent } from '../desktop/desktopEvent';
-import { markApplied, readRoster, submittedResults, unappliedChanges } from '../desktop/phoneWork';
+import { markApplied, submittedResults, unappliedChanges } from '../desktop/phoneWork';
 import { issuePromoterCode, publishEvent } from '../desktop/publishEvent';
 import { storeCurrentMoto, storeDecision, storeSightings } from '../desktop/raceControl';
+import { readRoster } from '../desktop/roster';
 import { hashOf } from '../secrets';
 import { bearerOf, callerOf, described, idParams, OK, type Routes } from './routing';
 
@@ -83,8 +84,13 @@ export const desktopRoutes: Routes = async (app, services) => {
 
   app.get(
     '/events/:id/roster',
-    { schema: desktopCall('The event as it stands', shapes.rosterReply) },
-    (request) => inEvent(request, readRoster),
+    {
+      schema: {
+        ...desktopCall('The event as it stands, or what changed since a cursor', shapes.rosterReply),
+        querystring: z.object({ cursor: text('The cursor', LIMITS.id).optional() }),
+      },
+    },
+    (request) => inEvent(request, (entered) => readRoster(entered, request.query.cursor)),
   );
 
   app.get(
