@@ -10,8 +10,8 @@ import { detailsOf } from '../ledger/takeLists';
 import { listTable, readList, type ListHabits } from '../lists/readList';
 import { gatherRiders } from '../lists/riders';
 import { problemLine, refusalOf } from '../sheets/problems';
+import { COLUMN_SUMMARY_HEADERS, summarizeColumns } from '../terminal/columnSummary';
 import { inColumns, print, printJson } from '../terminal/print';
-import { columnLines } from '../terminal/wording';
 import { answersIn, type EventFlags } from './eventOptions';
 
 /** In the order of the rows, each with its rider's fields as they would be published. */
@@ -54,8 +54,9 @@ export function readCommand(path: string, flags: EventFlags): void {
       entry.memberNumber,
       entry.memberExpiry ?? '',
     ]);
+    const columns = summarizeColumns(listTable(text, habits.columns));
     print([
-      ...columnLines(listTable(text, habits.columns)),
+      ...inColumns([COLUMN_SUMMARY_HEADERS, ...columns.map(({ cells }) => cells)]),
       '',
       ...inColumns([['Class', 'No', 'Rider', 'Bike', 'Transponder', 'Member', 'Expires'], ...rows]),
       '',

@@ -14,7 +14,7 @@ export interface FeedAddress {
 
 export interface FeedStatus extends FeedAddress {
   connected: boolean;
-  run: string;
+  run: string | undefined;
   flag: string;
 }
 

@@ -85,8 +85,8 @@ export function scoreboard(warn: (message: string) => void) {
   }
 
   return {
-    /** The run is empty between runs, and the flag when none is out. */
-    showing: () => ({ run: run.name, flag }),
+    /** `run` is undefined before the first $B record and empty between runs. `flag` may be empty. */
+    showing: () => ({ run: run.id === undefined ? undefined : run.name, flag }),
 
     /** Gives the sightings that this record completes. */
     take(record: string[], now: number): SeenTransponder[] {

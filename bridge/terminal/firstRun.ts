@@ -6,13 +6,14 @@ import { eventSettings, settingsFor, type EventSettings } from '../folder/eventF
 import { FILES } from '../folder/layout';
 import { listFiles } from '../folder/listFiles';
 import { readSaved } from '../folder/readSaved';
+import { missingColumns, type Column } from '../lists/columns';
 import { COLUMN_USES, USE_LABELS, type AssignedColumns } from '../lists/columnUses';
-import { listTable, readList, findSampleCell } from '../lists/readList';
-import { quoted } from '../sheets/plainText';
+import { listTable, readList, type ListTable } from '../lists/readList';
 import { refusalOf } from '../sheets/problems';
 import { dateQuestion } from '../tower/questions';
-import { askFor, choose, show } from './prompts';
-import { columnLines } from './wording';
+import { summarizeColumns } from './columnSummary';
+import { inColumns } from './print';
+import { askFor, choose } from './prompts';
 
 const ASKED = [
   ['name', "What is the event's name?"],
@@ -26,37 +27,46 @@ function answered<Answer>(answer: Answer | undefined): Answer {
   return answer;
 }
 
-/** `shown` holds the headers already gone through, since a series has many lists of one shape. */
+/** Returns the column to reassign, or undefined when the operator is done with `file`. */
+async function selectColumn(file: string, table: ListTable, previous: Column | undefined) {
+  const missing = missingColumns(table.columns);
+  const isUsable = missing.length === 0;
+  const summary = summarizeColumns(table);
+  const labels = inColumns(summary.map(({ cells }) => cells));
+  const options = [
+    { label: isUsable ? 'Yes, go on' : 'Skip this list', column: undefined },
+    // Assignments are stored by header, so a column without one cannot be assigned.
+    ...summary.map(({ column }, index) => ({
+      label: labels[index] ?? '',
+      column,
+      disabled: !column.header,
+    })),
+  ];
+  const message = isUsable
+    ? `Is ${file} read right? Choose a column to change it.`
+    : `Which column of ${file} holds the rider's ${missing[0]}?`;
+  const cursorIndex = options.findIndex(({ column }) => column?.index === previous?.index);
+  return answered(await choose(message, options, Math.max(cursorIndex, 0))).column;
+}
+
+/** Skips a file whose header row is in `seenHeaders`, since a series has many lists of one layout. */
 async function assignColumns(
   file: string,
   text: string,
   columns: AssignedColumns,
-  shown: Set<string>,
-) {
-  let table = listTable(text, columns);
-  const headers = table.header.cells.join();
-  if (shown.has(headers)) return;
-  shown.add(headers);
+  seenHeaders: Set<string>,
+): Promise<void> {
+  const headers = listTable(text, columns).header.cells.join();
+  if (seenHeaders.has(headers)) return;
+  seenHeaders.add(headers);
 
-  for (;;) {
-    show(`The columns of ${file}`, columnLines(table));
-    const filled = table.columns.flatMap((column) => {
-      const sample = findSampleCell(table, column);
-      const verb = column.use === 'ignore' ? 'Assign' : 'Change';
-      return column.header && sample
-        ? { column, label: `${verb} ${column.header}`, hint: quoted(sample) }
-        : [];
-    });
-    const ignored = filled.filter(({ column }) => column.use === 'ignore');
-    const options = [
-      { label: 'Yes, go on', column: undefined },
-      ...new Set([...ignored, ...filled]),
-    ];
-    const { column } = answered(await choose('Are these columns right?', options));
-    if (!column) return;
-    const uses = COLUMN_USES.map((use) => ({ use, label: USE_LABELS[use] }));
-    columns[column.header] = answered(await choose(`What does ${column.header} hold?`, uses)).use;
-    table = listTable(text, columns);
+  const uses = COLUMN_USES.map((use) => ({ use, label: USE_LABELS[use] }));
+  let column = await selectColumn(file, listTable(text, columns), undefined);
+  while (column) {
+    const message = `What does ${column.header} hold? Esc goes back.`;
+    const choice = await choose(message, uses, COLUMN_USES.indexOf(column.use));
+    if (choice && choice.use !== column.use) columns[column.header] = choice.use;
+    column = await selectColumn(file, listTable(text, columns), column);
   }
 }
 
@@ -66,18 +76,18 @@ export async function askFirstRun(
   given: Partial<EventSettings>,
 ): Promise<EventSettings> {
   const settings = settingsFor(folder, given);
-  intro('A new Gatehand event. Press Enter to take a suggestion.');
+  intro('Set up the event. Press Enter to take a suggestion.');
   for (const [field, message] of ASKED) {
     if (field in given) continue;
     const answer = await askFor(message, eventSettings.shape[field], String(settings[field]));
     Object.assign(settings, { [field]: answered(answer) });
   }
 
-  const shown = new Set<string>();
+  const seenHeaders = new Set<string>();
   for (const file of listFiles(folder)) {
     try {
       const { text } = readSaved(join(folder, file));
-      await assignColumns(file, text, settings.columns, shown);
+      await assignColumns(file, text, settings.columns, seenHeaders);
       const { doubtfulDate } = readList(file, text, settings);
       if (!doubtfulDate) continue;
       const question = dateQuestion(doubtfulDate, (order) => (settings.dates = order));

@@ -5,8 +5,8 @@ import { dotted } from '../../domain/wording';
 import { problemLine } from '../sheets/problems';
 import type { WaitingResult } from '../tower/controls';
 import type { RunningTower } from '../tower/keepRunning';
-import { inColumns, print } from './print';
-import { askFor, choose, LATER, putQuestion, show } from './prompts';
+import { print } from './print';
+import { askFor, choose, LATER, putQuestion, showDetails } from './prompts';
 import { raceState } from './wording';
 
 /** The running bridge as the operator has it, by keys or by typed orders. */
@@ -38,10 +38,13 @@ async function goToRace(tower: Operated): Promise<void> {
   if (chosen) tower.callRace(chosen.number);
 }
 
-async function review({ title, rows, corrects, decide }: WaitingResult): Promise<void> {
-  show(
+/** Returns false if the operator cancelled with Esc. */
+async function reviewResult({ title, rows, corrects, decide }: WaitingResult): Promise<boolean> {
+  showDetails(
     title,
-    inColumns(rows.map(([place = '', number, name = '']) => [place, `#${number}`, name])),
+    rows.map(
+      ([place = '', number = '', name]) => `${place.padStart(3)} #${number.padEnd(4)} ${name}`,
+    ),
   );
   async function reject(): Promise<void> {
     const reason = await askFor(
@@ -57,17 +60,19 @@ async function review({ title, rows, corrects, decide }: WaitingResult): Promise
     { label: 'Reject, with a reason', choose: reject },
   ]);
   await chosen?.choose();
+  return chosen !== undefined;
 }
 
-async function oneByOne<Item>(
+/** Stops at the first item for which `prompt` returns false. */
+async function promptForEach<Item>(
   tower: Operated,
   items: Item[],
-  put: (item: Item) => Promise<void>,
-  none: string,
-) {
-  if (items.length === 0) tower.tell(none);
+  prompt: (item: Item) => Promise<boolean>,
+  emptyMessage: string,
+): Promise<void> {
+  if (items.length === 0) tower.tell(emptyMessage);
   for (const item of items) {
-    await put(item);
+    if (!(await prompt(item))) return;
     tower.wake();
   }
 }
@@ -88,13 +93,16 @@ export const KEYS = new Map<string, Key>([
   ['q', { does: 'quit', press: confirmQuit }],
   [
     'r',
-    { press: (tower) => oneByOne(tower, tower.status().results, review, 'No result is waiting.') },
+    {
+      press: (tower) =>
+        promptForEach(tower, tower.status().results, reviewResult, 'No result is waiting.'),
+    },
   ],
   [
     'a',
     {
       press: (tower) =>
-        oneByOne(tower, tower.status().questions, putQuestion, 'No question is waiting.'),
+        promptForEach(tower, tower.status().questions, putQuestion, 'No question is waiting.'),
     },
   ],
   ['l', { press: (tower) => print(tower.status().problems.map(problemLine)) }],

@@ -5,6 +5,7 @@ import { dateInWords } from '../../domain/dates';
 import { counted, dotted } from '../../domain/wording';
 import { withoutControls } from '../sheets/plainText';
 import type { RunningStatus } from '../tower/keepRunning';
+import { getTerminalSize } from './screenLayout';
 import { currentLine, feedLine, serverLine } from './wording';
 
 type Tone = 'green' | 'yellow' | 'red' | 'bold' | 'reset';
@@ -39,7 +40,7 @@ export function statusPanel(status: RunningStatus, keys: [string, string][]): st
   const { settings, trouble, feed, next } = status;
   const waiting = waitingLines(status);
   return [
-    styleText('dim', '─'.repeat(Math.min(process.stdout.columns || 80, 100))),
+    styleText('dim', '─'.repeat(Math.min(getTerminalSize().width, 100))),
     styleText(
       'bold',
       withoutControls(dotted([settings.name, dateInWords(settings.date), settings.track])),

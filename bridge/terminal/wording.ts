@@ -5,15 +5,13 @@ import type { MotoStatus } from '../../domain/records';
 import { isRefusal } from '../../domain/refusal';
 import { dotted } from '../../domain/wording';
 import type { FeedStatus } from '../feed/followFeed';
-import { USE_LABELS } from '../lists/columnUses';
-import { findSampleCell, type ListTable } from '../lists/readList';
-import { quoted } from '../sheets/plainText';
 import type { Codes } from '../tower/codes';
 import type { Question } from '../tower/desk';
 import type { TowerStatus } from '../tower/openTower';
 import { atMost, inColumns } from './print';
 
-export const MOST_LISTED = 20;
+/** Leaves room for a prompt or the live status on a terminal of 24 rows. */
+export const MOST_LISTED = 12;
 
 export function codeLines({ joinCode, promoterCode, expiresAt }: Codes): string[] {
   return inColumns([
@@ -49,21 +47,9 @@ export function currentLine({ races, current, next }: TowerStatus): string {
 
 export function feedLine({ connected, host, port, run, flag }: FeedStatus): string {
   if (!connected) return `Nothing answers at ${host}:${port}. Trying again.`;
-  return dotted(['Connected', run || 'no run', flag && `${flag} flag`]);
+  return dotted(['Connected', run !== undefined && (run || 'no run'), flag && `${flag} flag`]);
 }
 
 export function questionLines({ text, details }: Question): string[] {
   return [text, ...atMost(MOST_LISTED, details, 'rider').map((line) => `  ${line}`)];
-}
-
-/** Each column with its use and a sample cell. Omits columns that are both ignored and empty. */
-export function columnLines(table: ListTable): string[] {
-  const rows = table.columns.flatMap((column) => {
-    const sample = findSampleCell(table, column);
-    if (column.use === 'ignore' && !sample) return [];
-    return [
-      [column.header || '(no header)', USE_LABELS[column.use], sample ? quoted(sample) : '(empty)'],
-    ];
-  });
-  return inColumns([['Column', 'Read as', 'Example'], ...rows]);
 }

@@ -24,15 +24,19 @@ export function withdrawalQuestion(desk: Desk): Question | undefined {
   if (asked.length === 0) return undefined;
   const { entryName } = programAt(desk);
   const onServer = byId(desk.roster?.entries ?? []);
+  const checkedIn = asked.filter(({ id }) => onServer.get(id)?.checkedIn);
+  const notCheckedIn = asked.filter(({ id }) => !onServer.get(id)?.checkedIn);
   const answer = (yes: boolean) => () => {
     desk.book.amend((ledger) => answerWithdrawal(ledger, asked, yes));
     desk.tell(`${yes ? 'Withdrew' : 'Kept'} ${counted(asked.length, 'entry', 'entries')}.`);
   };
   return {
     text: `Withdraw ${counted(asked.length, 'entry', 'entries')} that the lists no longer have?`,
-    details: asked.map(
-      ({ id }) => entryName(id) + (onServer.get(id)?.checkedIn ? ' (checked in)' : ''),
-    ),
+    // Checked-in entries come first, because a long list is truncated for display.
+    details: [
+      ...checkedIn.map(({ id }) => `${entryName(id)} (checked in)`),
+      ...notCheckedIn.map(({ id }) => entryName(id)),
+    ],
     choices: [
       { word: 'no', label: 'No, keep them in the event', choose: answer(false) },
       { word: 'yes', label: 'Yes, withdraw them', choose: answer(true) },

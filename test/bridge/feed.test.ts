@@ -2,6 +2,8 @@ import { once } from 'node:events';
 import { createServer } from 'node:net';
 import { expect, onTestFinished, test } from 'vitest';
 import { feedAddress } from '../../bridge/feed/followFeed';
+import { scoreboard } from '../../bridge/feed/scoreboard';
+import { feedLine } from '../../bridge/terminal/wording';
 import { startBridge } from './support/commandLine';
 import { eventFolder } from './support/eventFolder';
 import { AWAY, competitor, crossing, feedText, LONG_AWAY, replay, run } from './support/feed';
@@ -72,6 +74,14 @@ test('a transponder or a line past its limit is reported and left out, never cut
     'Transponder "12345678" is left out. Transponder ID can have at most 7 digits.',
     'Transponder "PL-44599" is left out. Transponder ID can hold digits only.',
   ]);
+});
+
+test('the status says "no run" only after the feed has reported that', () => {
+  const board = scoreboard(() => {});
+  const getStatusLine = () => feedLine({ connected: true, ...board.showing() });
+  expect(getStatusLine()).toBe('Connected');
+  board.take(['$B', '95', 'Practice'], Date.now());
+  expect(getStatusLine()).toBe('Connected · no run');
 });
 
 test('the feed is given as a host and a port, 50000 by default', () => {

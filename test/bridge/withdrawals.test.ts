@@ -81,3 +81,11 @@ test('a list cut off at any byte changes nothing on the phones', async () => {
   }
   expect(bridge.status()).toMatchObject({ questions: [], problems: [] });
 }, 120_000);
+
+test('the withdrawal question lists checked-in riders first', async () => {
+  const { folder, bridge, phone } = await trackside(track);
+  await phone.checkIn('905');
+  folder.remove(LIST);
+  await bridge.turn();
+  expect(bridge.status().questions[0].details[0]).toBe('#905 Rex Hale, Vet 30+ (checked in)');
+});
