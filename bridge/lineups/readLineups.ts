@@ -29,8 +29,11 @@ export interface Lineups {
   passedOver: Problem[];
 }
 
-const numberIn = (cell: string) =>
-  /^\d+([.,]\d*)?$/.test(cell) ? Number(cell.replace(',', '.')) : NaN;
+/** Accepts "4", "4.5", "4,5" and "4E+00". Returns NaN for any other text. */
+function parseNumber(cell: string): number {
+  const text = cell.normalize('NFKC').replace(',', '.');
+  return /^\d+(\.\d*)?(e[-+]\d{1,2})?$/i.test(text) ? Number(text) : NaN;
+}
 
 /**
  * The rows were written in pick order, so of two with one pick the lower goes first: that puts a
@@ -38,15 +41,15 @@ const numberIn = (cell: string) =>
  */
 function inPickOrder(rows: LineupRow[]): LineupRow[] {
   const picked = rows.filter(({ pick }) => pick);
-  picked.sort((a, b) => numberIn(a.pick) - numberIn(b.pick) || b.row - a.row);
+  picked.sort((a, b) => parseNumber(a.pick) - parseNumber(b.pick) || b.row - a.row);
   return [...picked, ...rows.filter(({ pick }) => !pick)];
 }
 
 function faultOf({ race, label, division, pick }: LineupRow): string | undefined {
-  if (!(numberIn(race) > 0 && numberIn(race) <= LIMITS.motosPerEvent)) {
+  if (!(parseNumber(race) > 0 && parseNumber(race) <= LIMITS.motosPerEvent)) {
     return `Race ${quoted(race)} is not a number from 1 to ${LIMITS.motosPerEvent}.`;
   }
-  if (pick && Number.isNaN(numberIn(pick))) return `Pick ${quoted(pick)} is not a number.`;
+  if (pick && Number.isNaN(parseNumber(pick))) return `Pick ${quoted(pick)} is not a number.`;
   if (!label) return 'This row names no moto.';
   if (Math.max(label.length, division.length) > LIMITS.name) {
     return `A moto or a division can have at most ${LIMITS.name} characters.`;
@@ -90,6 +93,7 @@ export function readLineups(text: string, ledger: Ledger, program: Program): Lin
   }
 
   const placed = table.rows.flatMap((row) => {
+    if (!row.className) return report(row, 'This row names no class.');
     const classId = classIds.get(spellingKey(row.className)) ?? firstClassId(row.className);
     const fault = program.className(classId)
       ? faultOf(row)
@@ -102,8 +106,8 @@ export function readLineups(text: string, ledger: Ledger, program: Program): Lin
     const [first] = rows;
     if (!first) return [];
     const { classId, label, division, orderedBy } = first;
-    const order = numberIn(first.race);
-    const stray = rows.find(({ race }) => numberIn(race) !== order);
+    const order = parseNumber(first.race);
+    const stray = rows.find(({ race }) => parseNumber(race) !== order);
     if (stray) {
       return report(
         stray,

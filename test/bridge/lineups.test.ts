@@ -217,3 +217,18 @@ test('statuses follow the race that is called, forward and back, to the end of t
   ]);
   expect(() => callRace(5)).toThrow('There is no race 5.');
 });
+
+test.each(['9.00', '9,0', '9E+00', '９'])('the pick %s is parsed as 9', async (Pick) => {
+  const { folder, bridge, phone } = await trackside(track);
+  const rows = folder.rows(LINEUPS);
+  folder.save(LINEUPS, rows.with(0, { ...rows[0], Pick }));
+  await bridge.turn();
+  expect((await phone.gate(1)).at(-1)).toBe(rows[0].No);
+});
+
+test('a row without a class is reported', async () => {
+  const { folder, bridge } = await trackside(track);
+  folder.save(LINEUPS, `${folder.text(LINEUPS)}Lunch break\r\n`);
+  await bridge.turn();
+  expect(bridge.problems()).toEqual(['lineups.csv, row 20: This row names no class.']);
+});
