@@ -10,9 +10,11 @@ import { byId, isRiding, type KeptMoto, type Ledger } from './ledger';
 
 /** A class is open while a rider is in it, or listed in it. */
 export function openClassIds(ledger: Ledger): Set<string> {
-  return new Set(
-    ledger.entries.filter(isRiding).flatMap((entry) => [entry.classId, entry.listedIn]),
-  );
+  const classIds = new Set<string>();
+  for (const entry of ledger.entries) {
+    if (isRiding(entry)) classIds.add(entry.classId).add(entry.listedIn);
+  }
+  return classIds;
 }
 
 /** The motos of open classes, in race order. */

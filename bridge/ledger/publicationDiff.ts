@@ -9,7 +9,6 @@ interface PublicationDiff {
   request: PublishRequest;
   /** The baseline for the next diff, valid once the server has accepted `request`. */
   snapshot: PublicationSnapshot;
-  hasOnlyMotos: boolean;
 }
 
 /** Returns undefined when `publication` equals `previous`. Without `previous`, every row differs. */
@@ -30,7 +29,6 @@ export function diffPublication(
   const entries = selectChangedRows(publication.entries);
   const motos = selectChangedRows(publication.motos);
 
-  const hasOnlyMotos = [event, classes, racers, entries].every((rows) => rows.length === 0);
-  if (hasOnlyMotos && motos.length === 0) return undefined;
-  return { request: { ...publication, classes, racers, entries, motos }, snapshot, hasOnlyMotos };
+  if ([event, classes, racers, entries, motos].every((rows) => rows.length === 0)) return undefined;
+  return { request: { ...publication, classes, racers, entries, motos }, snapshot };
 }

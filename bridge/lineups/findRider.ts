@@ -41,12 +41,13 @@ export function riderFinder(
   const byBoth = lookUpBy(looseRider);
   const byName = lookUpBy(nameKey);
   const byPlate = lookUpBy(plateKey);
-  const inEvent = new Set(ledger.entries.flatMap(spellings).map(looseRider));
+  let allRiderKeys: Set<string> | undefined;
 
   return (classId, rider) => {
     const exact = byBoth(classId, rider);
     if (exact.length > 0) return exact;
-    if (inEvent.has(looseRider(rider))) return 'elsewhere';
+    allRiderKeys ??= new Set(ledger.entries.flatMap(spellings).map(looseRider));
+    if (allRiderKeys.has(looseRider(rider))) return 'elsewhere';
     const partly = [...new Set([...byName(classId, rider), ...byPlate(classId, rider)])];
     if (partly.length === 0) return 'unknown';
     return partly.length === 1 ? partly : 'unclear';

@@ -8,6 +8,8 @@ import { ADDITIONAL_HEADERS, CLUB_HEADERS } from '../lists/orbitsLayout';
 import type { CsvRows } from '../sheets/csvText';
 import { listActiveEntries } from './reports';
 
+type ColumnValues = Partial<Record<ColumnUse, string | null>>;
+
 const FIXED_COLUMNS: AssignedColumns = {
   No: 'number',
   Class: 'className',
@@ -53,14 +55,16 @@ export function buildCompetitorRows(
   const columns = [...Object.entries(FIXED_COLUMNS), ...assignClubColumns(program, assigned)];
   const rows = listActiveEntries(roster, program).map(({ entry, racer, className }) => {
     const storedEntry = program.entries.get(entry.id);
-    const values: Partial<Record<ColumnUse, string | null>> = {
-      ...storedEntry?.cells,
-      ...racer,
+    const racerValues: ColumnValues = racer;
+    const entryValues: ColumnValues = {
       className,
       name: formatName(racer),
       registration: storedEntry?.cells.registration || racer.id,
+      bikeRegistration: storedEntry?.cells.bikeRegistration,
     };
-    return columns.map(([header, use]) => values[use] ?? storedEntry?.clubCells[header]);
+    return columns.map(
+      ([header, use]) => entryValues[use] ?? racerValues[use] ?? storedEntry?.clubCells[header],
+    );
   });
   return [columns.map(([header]) => header), ...rows];
 }

@@ -9,8 +9,12 @@ export function withoutControls(text: string): string {
   return text.replace(UNSEEN, '').replace(CONTROLS, ' ');
 }
 
+/** Anything but printable ASCII, or a leading, trailing or repeated space. */
+const NEEDS_NORMALIZING = /[^ -~]|^ | $| {2}/;
+
 /** One line, with single spaces. */
 export function plainText(text: string): string {
+  if (!NEEDS_NORMALIZING.test(text)) return text;
   return withoutControls(text).replace(/\s+/g, ' ').trim().normalize();
 }
 

@@ -14,6 +14,7 @@ import { takeResult } from '../lineups/raceCalls';
 import { seatLateEntries } from '../lineups/seating';
 import { followTransfers, newTransfers } from '../lineups/transfers';
 import { keptUntilChange, programAt, type Desk } from './desk';
+import { mergeRoster } from './mergeRoster';
 
 function headCount(ledger: Ledger): string {
   const entries = ledger.entries.filter(isRiding);
@@ -24,6 +25,7 @@ function headCount(ledger: Ledger): string {
 
 interface ReceivedState {
   revision?: number;
+  rosterCursor?: string;
   event?: PublishReply;
   changes: UnappliedChange[];
   results: SubmittedResult[];
@@ -52,7 +54,12 @@ export function openExchange(desk: Desk, sightings: SightingsFile) {
   });
 
   async function readRoster(): Promise<void> {
-    const roster = (desk.roster = await api.roster());
+    const reply = await api.roster(received.rosterCursor);
+    // A rejected cursor means a database restart or restore, which can lose published rows.
+    if (reply.whole && received.rosterCursor) sent = {};
+    const roster = mergeRoster(desk.roster, reply);
+    desk.roster = roster;
+    received.rosterCursor = reply.cursor;
     const transfers = newTransfers(book.ledger, roster, received.changes);
     if (transfers.moved.size === 0) return;
     book.amend((ledger) => {
@@ -74,7 +81,7 @@ export function openExchange(desk: Desk, sightings: SightingsFile) {
       api.unappliedChanges(),
       api.submittedResults(),
     ]);
-    if (received.changes.length > 0 || !desk.roster) await readRoster();
+    await readRoster();
     received.revision = revision;
   }
 
@@ -100,7 +107,6 @@ export function openExchange(desk: Desk, sightings: SightingsFile) {
       if (book.ledger.entries.some((entry) => entry.movedAt !== undefined)) {
         book.amend(({ entries }) => entries.forEach((entry) => delete entry.movedAt));
       }
-      if (!diff.hasOnlyMotos) await readRoster();
     }
     const count = headCount(book.ledger);
     if (count !== sent.headCount) desk.tell(`Published ${count}.`);
@@ -111,6 +117,7 @@ export function openExchange(desk: Desk, sightings: SightingsFile) {
       settings,
       headCount: count,
     };
+    if (diff) await readRoster();
   }
 
   async function callMoto(): Promise<void> {

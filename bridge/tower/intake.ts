@@ -25,7 +25,7 @@ import { dateQuestion } from './questions';
 
 const NO_LISTS: Problem = {
   file: FILES.entries,
-  message: 'There is no entry list yet. Save one into this folder as CSV.',
+  message: `There is no entry list yet. Save one as CSV into the event's ${FILES.entries} folder.`,
   refused: true,
 };
 
@@ -62,7 +62,12 @@ export function openIntake(desk: Desk) {
         const taken = takeInLineups(desk, ledger, saved.lineups, answer);
         ledger.racedOn &&= desk.settings.date;
         // The ledger forgets nothing, so it must take nothing that the server would refuse.
-        checked(publishRequest, publicationOf(ledger, desk.settings));
+        const publication = publicationOf(ledger, desk.settings);
+        // Without a new reading the racers and entries are unchanged, and were validated before.
+        checked(
+          publishRequest,
+          reading ? publication : { ...publication, racers: [], entries: [] },
+        );
         return { ...taken, mark: saved.lineupsMark };
       });
       overLimit = false;

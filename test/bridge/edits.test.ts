@@ -203,3 +203,9 @@ test("out/competitors.csv gives back the club's own columns as they came", async
     { ...folder.rows(LIST)[0], Transponder1: '333', Additional2: 'Elko' },
   ]);
 });
+
+test('out/competitors.csv keeps an Additional column that holds the state', async () => {
+  const files = { [LIST]: 'No,FirstName,LastName,Additional1\n23,Jo,Smith,MN\n' };
+  const { folder } = await trackside(track, files, { columns: { Additional1: 'state' } });
+  expect(folder.rows('out/competitors.csv')).toMatchObject([{ Additional1: 'MN' }]);
+});

@@ -96,3 +96,11 @@ test("last week's folder is not taken for a new event", async () => {
   await bridge.restart();
   expect(bridge.status().settings.date).toBe('2020-06-14');
 });
+
+test('a restored database gets every row again, even if its revision has caught up', async () => {
+  const { folder, bridge, phone } = await trackside(track);
+  await ofEvent(bridge, 'delete from picks where event_id = $1');
+  await ofEvent(bridge, 'update events set edition = default where id = $1');
+  await bridge.turn();
+  expect(await phone.gate(1)).toEqual(folder.gate(1));
+});
