@@ -1,6 +1,11 @@
 /** The bridge's talk with the server. Every call can be repeated, so nothing needs to know how far the last try got. */
 
-import type { PublishReply, SubmittedResult, UnappliedChange } from '../../domain/desktop/api';
+import type {
+  Decision,
+  PublishReply,
+  SubmittedResult,
+  UnappliedChange,
+} from '../../domain/desktop/api';
 import { LIMITS } from '../../domain/limits';
 import { isRefusal } from '../../domain/refusal';
 import { counted } from '../../domain/wording';
@@ -127,16 +132,25 @@ export function openExchange(desk: Desk, sightings: SightingsFile) {
     sent.call = call;
   }
 
+  /** Returns false if the server already holds the opposite decision. */
+  async function sendDecision(resultId: string, decision: Decision): Promise<boolean> {
+    try {
+      await api.decide(resultId, decision);
+      return true;
+    } catch (error) {
+      // not_found means a database restore dropped the result. The decision still applies locally.
+      if (isRefusal(error, 'not_found')) return true;
+      if (!isRefusal(error, 'conflict')) throw error;
+      desk.tell((error as Error).message);
+      return false;
+    }
+  }
+
   async function sendRulings(): Promise<void> {
     for (const { result, decision } of book.ledger.rulings) {
-      const stands = await api.decide(result.id, decision).then(Boolean, (error: Error) => {
-        if (!isRefusal(error, 'conflict') && !isRefusal(error, 'not_found')) throw error;
-        desk.tell(error.message);
-        // not_found means a database restore dropped the result. The decision still applies locally.
-        return isRefusal(error, 'not_found');
-      });
+      const isEffective = await sendDecision(result.id, decision);
       book.amend((ledger) => {
-        if (stands && decision.status === 'accepted') takeResult(ledger, result);
+        if (isEffective && decision.status === 'accepted') takeResult(ledger, result);
         ledger.rulings = ledger.rulings.filter((ruling) => ruling.result.id !== result.id);
       });
       received.results = received.results.filter(({ id }) => id !== result.id);

@@ -104,3 +104,14 @@ test('a restored database gets every row again, even if its revision has caught 
   await bridge.turn();
   expect(await phone.gate(1)).toEqual(folder.gate(1));
 });
+
+test('an accepted result orders moto 2 even if the server has lost the result', async () => {
+  const { bridge, phone } = await trackside(track);
+  await phone.submit(1, FINISH);
+  await bridge.turn();
+  await ofEvent(bridge, 'delete from results where event_id = $1');
+  bridge.status().results[0].decide({ status: 'accepted' });
+  await bridge.turn();
+  expect(await phone.gate(3)).toEqual(FINISH);
+  expect(bridge.told.at(-1)).toContain('Accepted Race 1');
+});
