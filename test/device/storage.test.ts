@@ -157,3 +157,27 @@ test('a 403 for a role wipes nothing, but the cards leave the device with the ne
   expect(stored()).toContain('Muñoz');
   expect(stored()).not.toMatch(/"440077\d"/);
 });
+
+test('a refusal that could not be stored is fetched from its receipt after a restart', async () => {
+  const { launch, storage, track, promoter, member, eventId, logged } = await handset();
+  await promoter.client.changeRole(eventId, member.user.id, 'announcer');
+  track.offline = true;
+  const firstLaunch = await launch();
+  await firstLaunch.checkIn('open-23');
+  storage.capacity = 0;
+  track.offline = false;
+  await pass(MINUTE);
+  expect(firstLaunch.states()).toEqual(['refused']);
+  await firstLaunch.shift.stop();
+
+  await promoter.client.changeRole(eventId, member.user.id, 'checkin');
+  storage.capacity = Infinity;
+  track.offline = true;
+  const secondLaunch = await launch();
+  expect(secondLaunch.states()).toEqual(['waiting']);
+  track.offline = false;
+  await pass(MINUTE);
+
+  expect(secondLaunch.states()).toEqual(['refused']);
+  expect(logged()).toEqual([]);
+});

@@ -20,8 +20,9 @@ const CAPTIVE_PORTAL_STATUSES = [200, 401, 403, 511];
 
 export class NetworkError extends Error {}
 
-async function fetchBuffered({ url, init }) {
+async function fetchBuffered({ url, init }, responseDelayMs) {
   const response = await fetch(url, init);
+  if (responseDelayMs > 0) await sleep(responseDelayMs);
   return { body: await response.text(), status: response.status, headers: response.headers };
 }
 
@@ -81,11 +82,8 @@ export class FaultyNetwork {
       case 'delayedRequest':
         this.#delayedRequests.push(request);
         throw new NetworkError(fault);
-      case 'delayedResponse': {
-        const response = await this.#deliverRequest(request);
-        await sleep(this.random.nextInteger(MAX_RESPONSE_DELAY_MS));
-        return response;
-      }
+      case 'delayedResponse':
+        return this.#deliverRequest(request, this.random.nextInteger(MAX_RESPONSE_DELAY_MS));
       case 'captivePortal':
         return {
           body: '<h1>Wi-Fi login</h1>',
@@ -104,8 +102,8 @@ export class FaultyNetwork {
     void this.#deliverRequest(request);
   }
 
-  async #deliverRequest(request) {
-    const delivery = fetchBuffered(request);
+  async #deliverRequest(request, responseDelayMs = 0) {
+    const delivery = fetchBuffered(request, responseDelayMs);
     this.#inFlightRequests.add(delivery);
     const response = await delivery.finally(() => this.#inFlightRequests.delete(delivery));
     if (request.init.method === 'GET' && response.status === 200) {

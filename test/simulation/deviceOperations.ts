@@ -37,7 +37,14 @@ export const DEVICE_OPERATIONS = {
     run: ({ device, operationId }) => device.submitRandomWrite(operationId),
   },
   // Not awaited, so that later writes and their responses can overtake a slow poll.
-  pollEvent: { weight: 180, run: ({ device }) => void device.pollEvent() },
+  pollEvent: { weight: 150, run: ({ device }) => void device.pollEvent() },
+  // Consecutive polls tend to repeat a cursor, which lets the network replay a stale response.
+  pollRepeatedly: {
+    weight: 30,
+    async run({ device }) {
+      for (let pollCount = 0; pollCount < 4; pollCount += 1) await device.pollEvent();
+    },
+  },
   dismissRefusals: { weight: 10, run: ({ device }) => device.shift.outbox.remove(cameBack) },
   restartApp: { weight: 12, run: ({ device }) => device.launchApp() },
   disconnectNetwork: { weight: 8, run: ({ device }) => device.activeFaults.add('offline') },
@@ -59,8 +66,9 @@ export const DEVICE_OPERATIONS = {
   changeRole: {
     weight: 9,
     run(context) {
-      const { eventId, member, random } = context.device;
-      const role = random.pickItem(DEVICE_ROLES);
+      const { eventId, member } = context.device;
+      // The device's generator depends on scheduling. `operationId` depends only on the seed.
+      const role = DEVICE_ROLES[context.operationId % DEVICE_ROLES.length];
       return runWithQueuedWrite(context, 'roleChangeWithQueuedWrites', () =>
         context.adminClient.changeRole(eventId, member.user.id, role).catch(ignoreMissingMember),
       );

@@ -15,11 +15,25 @@ const WRITE_WEIGHTS = {
   verifyMembership: 9,
   verifyTransponder: 9,
   transferClass: 9,
-  submitResult: 2,
+  submitResult: 6,
 };
 
 /** A scorer has one kind of write, which would otherwise outnumber its weight. */
 const SCORER_IDLE_PROBABILITY = 0.85;
+
+/** A share of the writes go to a few racers, so that devices often conflict. */
+const CONTENDED_RACE_NUMBERS = ['23', '7'];
+const CONTENTION_PROBABILITY = 0.4;
+
+function pickEntry(day, random) {
+  const entries = [...day.entries.values()];
+  if (!random.nextBoolean(CONTENTION_PROBABILITY)) return random.pickItem(entries);
+  return random.pickItem(
+    entries.filter(({ racerId }) =>
+      CONTENDED_RACE_NUMBERS.includes(day.racers.get(racerId).number),
+    ),
+  );
+}
 
 function selectFields(source, fields) {
   return Object.fromEntries(fields.map((field) => [field, source[field]]));
@@ -88,7 +102,7 @@ export function generateIntent({ day, role }, random, operationId) {
   if (role === 'scorer' && random.nextBoolean(SCORER_IDLE_PROBABILITY)) return undefined;
 
   const kind = random.pickWeightedKey(selectFields(WRITE_WEIGHTS, allowedKinds));
-  const entry = random.pickItem(day.entries.values());
+  const entry = pickEntry(day, random);
   const racer = day.racers.get(entry.racerId);
   return { kind, ...GENERATORS[kind]({ day, role, entry, racer, random, operationId }) };
 }

@@ -88,6 +88,8 @@ async function runOperations(simulation, operationCount) {
 async function waitUntilQuiescent({ desktop, devices, adminClient }) {
   for (const device of devices) {
     device.activeFaults.clear();
+    // A write answered while storage was full is still stored as unsent. Reloading resends it.
+    await device.shift.reload();
     await drainQueue(device, adminClient, 0);
     await device.network.disableFaults();
   }
