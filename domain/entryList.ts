@@ -39,17 +39,43 @@ export function classesByName(classes: RaceDay['classes']): RaceClass[] {
 // Tables come back from the cache in another order, and a racer's rows must not swap.
 const byId = (a: Entry, b: Entry) => (a.id < b.id ? -1 : 1);
 
-/** The standing entries, in the order of their racers. */
-export function listEntries(racers: readonly Racer[], entries: RaceDay['entries']): Listing[] {
-  const byRacer = groupBy(entries.values(), (entry) => entry.racerId);
-  const listings: Listing[] = [];
-  for (const racer of racers) {
-    for (const entry of byRacer.get(racer.id)?.sort(byId) ?? []) {
-      if (!entry.withdrawn) listings.push({ entry, racer });
-    }
-  }
-  return listings;
+type EntryTables = Pick<RaceDay, 'racers' | 'entries'>;
+
+function sortListings({ racers, entries }: EntryTables): Listing[] {
+  const entriesByRacer = groupBy(entries.values(), (entry) => entry.racerId);
+  return inPlateOrder(racers).flatMap((racer) =>
+    (entriesByRacer.get(racer.id) ?? []).sort(byId).map((entry) => ({ entry, racer })),
+  );
 }
+
+/** Puts the current `entries` into `listings`, or returns undefined if the order may differ. */
+function updateListings(listings: Listing[], entries: RaceDay['entries']): Listing[] | undefined {
+  if (listings.length !== entries.size) return undefined;
+  const updated: Listing[] = [];
+  for (const listing of listings) {
+    const entry = entries.get(listing.entry.id);
+    if (entry === listing.entry) updated.push(listing);
+    else if (entry?.racerId === listing.racer.id) updated.push({ ...listing, entry });
+    else return undefined;
+  }
+  return updated;
+}
+
+// A check-in leaves the racers table as it is, so the last order for that table is reused.
+const listingsCache = new WeakMap<RaceDay['racers'], Listing[]>();
+
+/** The entries that are not withdrawn, in plate order. */
+export function listEntries({ racers, entries }: EntryTables): Listing[] {
+  const listings =
+    updateListings(listingsCache.get(racers) ?? [], entries) ?? sortListings({ racers, entries });
+  listingsCache.set(racers, listings);
+  return listings.filter(({ entry }) => !entry.withdrawn);
+}
+
+const foldClassNames = remembered(
+  (classes: RaceDay['classes']) =>
+    new Map([...classes.values()].map(({ id, name }) => [id, foldForSearch(name)])),
+);
 
 export function searchEntries(
   listings: Listing[],
@@ -59,9 +85,7 @@ export function searchEntries(
   const terms = searchTerms(query);
   if (terms.length === 0) return listings;
   // One number alone is a plate, so "250" does not list all of 250 B. "250 b" does.
-  const classNames = /^\s*#?\d+\s*$/.test(query)
-    ? undefined
-    : new Map([...classes.values()].map(({ id, name }) => [id, foldForSearch(name)]));
+  const classNames = /^\s*#?\d+\s*$/.test(query) ? undefined : foldClassNames(classes);
   return bestFirst(listings, ({ racer, entry }) =>
     rankRacer(racer, terms, classNames?.get(entry.classId)),
   );

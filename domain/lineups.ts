@@ -1,6 +1,6 @@
 /** Who is on which gate, and in what order the gates drop. */
 
-import { groupBy, where } from './collections';
+import { where } from './collections';
 import type { RaceDay } from './raceDay';
 import type { Entry, GatePick, Moto } from './records';
 
@@ -38,19 +38,15 @@ export function entriesOf({ entries }: Pick<RaceDay, 'entries'>, racerId: string
 
 type Gates = Pick<RaceDay, 'picks' | 'entries'>;
 
-function isRiding(day: Gates, pick: GatePick): boolean {
-  return !day.entries.get(pick.entryId)?.withdrawn;
+/** Sorts one moto's `picks` by position, and leaves out withdrawn riders. */
+export function buildLineup(day: Gates, picks: readonly GatePick[]): GatePick[] {
+  return picks.filter((pick) => !day.entries.get(pick.entryId)?.withdrawn).sort(byPosition);
 }
 
 /** One moto's picks in order, without withdrawn riders. */
 export function lineup(day: Gates, motoId: string): GatePick[] {
-  return where(day.picks, (pick) => pick.motoId === motoId && isRiding(day, pick)).sort(byPosition);
-}
-
-/** Every moto's `lineup`, by moto id, in one pass. */
-export function allLineups(day: Gates): Map<string, GatePick[]> {
-  const riding = where(day.picks, (pick) => isRiding(day, pick));
-  const lineups = groupBy(riding, (pick) => pick.motoId);
-  lineups.forEach((picks) => picks.sort(byPosition));
-  return lineups;
+  return buildLineup(
+    day,
+    where(day.picks, (pick) => pick.motoId === motoId),
+  );
 }

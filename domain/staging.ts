@@ -2,7 +2,7 @@
 
 import { groupBy, where } from './collections';
 import { className, heatLabel } from './labels';
-import { hasStarted, lineup, raceOrder } from './lineups';
+import { buildLineup, hasStarted, pickId, raceOrder } from './lineups';
 import { requireRow, type RaceDay } from './raceDay';
 import type { Entry, GatePick, Moto, Racer } from './records';
 import { remembered } from './remembered';
@@ -53,9 +53,18 @@ export function gateHeats(gate: Gate): string {
   return [...new Set(gate.motos.map(heatLabel))].join(' + ');
 }
 
+const indexPicksByMoto = remembered((picks: RaceDay['picks']) =>
+  groupBy(picks.values(), (pick) => pick.motoId),
+);
+
+/** `lineup` from an index. Not for use inside `applySteps`, whose tables change between steps. */
+function getIndexedLineup(day: RaceDay, motoId: string): GatePick[] {
+  return buildLineup(day, indexPicksByMoto(day.picks).get(motoId) ?? []);
+}
+
 export function ridersIn(day: RaceDay, motos: readonly Moto[]): GateRider[] {
   return motos.flatMap((moto) =>
-    lineup(day, moto.id).map((pick, index) => {
+    getIndexedLineup(day, moto.id).map((pick, index) => {
       const entry = requireRow(day, 'entries', pick.entryId);
       return { pick, turn: index + 1, entry, racer: requireRow(day, 'racers', entry.racerId) };
     }),
@@ -76,13 +85,13 @@ export function sharingPlates(riders: readonly { racer: Racer }[]): Set<string> 
 
 /** The motos that an entry is in, in race order, each with its turn to pick. */
 export function startsOf(day: RaceDay, entryId: string): { moto: Moto; pick: number }[] {
-  return where(day.picks, (pick) => pick.entryId === entryId)
-    .map((pick) => ({
-      moto: requireRow(day, 'motos', pick.motoId),
-      pick: lineup(day, pick.motoId).indexOf(pick) + 1,
-    }))
-    .filter(({ moto }) => !moto.withdrawn)
-    .sort((a, b) => a.moto.order - b.moto.order);
+  return gatesOf(day.motos)
+    .flatMap((gate) => gate.motos)
+    .filter((moto) => day.picks.has(pickId(moto.id, entryId)))
+    .map((moto) => ({
+      moto,
+      pick: getIndexedLineup(day, moto.id).findIndex((pick) => pick.entryId === entryId) + 1,
+    }));
 }
 
 export interface FoundGate {

@@ -3,7 +3,6 @@
 import { useCallback, useMemo, useState } from 'react';
 import {
   ENTRY_FILTERS,
-  inPlateOrder,
   listEntries,
   searchEntries,
   tally,
@@ -23,7 +22,7 @@ export function useEntryList() {
     justIn: [] as string[],
   });
 
-  const all = useMemo(() => listEntries(inPlateOrder(racers), entries), [racers, entries]);
+  const all = useMemo(() => listEntries({ racers, entries }), [racers, entries]);
   const found = useMemo(() => searchEntries(all, classes, query), [all, classes, query]);
 
   return {

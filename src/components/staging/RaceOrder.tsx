@@ -1,12 +1,12 @@
 /** The day's gates in order, opening at the current one. */
 
-import { useMemo, useState } from 'react';
-import { allLineups } from '../../../domain/lineups';
+import { useState } from 'react';
 import { plateAndName } from '../../../domain/names';
 import {
   gateClasses,
   gateHeats,
   gatesAfter,
+  ridersIn,
   searchGates,
   type Gate,
 } from '../../../domain/staging';
@@ -31,8 +31,6 @@ export function RaceOrder({ open, onOpen }: RaceOrderProps) {
   const { day } = useRaceDay();
   const { gates, current } = useGates();
   const [query, setQuery] = useState('');
-  const { picks, entries } = day;
-  const lineups = useMemo(() => allLineups({ picks, entries }), [picks, entries]);
   const rowHeight = raceRowHeight(useLayout().scale);
   const coming = gatesAfter(gates, current);
   const searching = query.trim() !== '';
@@ -63,14 +61,10 @@ export function RaceOrder({ open, onOpen }: RaceOrderProps) {
           />
         }
         renderRow={({ gate, racers }) => {
-          const riders = gate.motos.reduce(
-            (total, moto) => total + (lineups.get(moto.id)?.length ?? 0),
-            0,
-          );
           const place = gate === current ? CURRENT : COMING[coming.indexOf(gate)];
           const summary = dotted([
             gateHeats(gate),
-            counted(riders, 'rider'),
+            counted(ridersIn(day, gate.motos).length, 'rider'),
             gate.motos.length > 1 && 'Shared gate',
           ]);
           return (
