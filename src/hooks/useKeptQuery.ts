@@ -30,7 +30,7 @@ export function useKeptQuery<Reply>({ name, eventId, shape, ask }: KeptQuery<Rep
     async queryFn() {
       const reply = await shift.call(ask, eventId);
       void shift.keep(key, reply);
-      return reply;
+      return { reply, fetchedAt: shift.clock.now() };
     },
     refetchInterval: 5 * SECOND,
     refetchOnMount: 'always',
@@ -38,8 +38,9 @@ export function useKeptQuery<Reply>({ name, eventId, shape, ask }: KeptQuery<Rep
     subscribed: useIsFocused(),
   });
   return {
-    data: live.data ?? kept.data ?? undefined,
-    isFresh: !live.isStale,
+    data: live.data?.reply ?? kept.data ?? undefined,
+    /** The server's time when `data` arrived. Undefined while `data` is cached or stale. */
+    fetchedAt: live.isStale ? undefined : live.data?.fetchedAt,
     error: live.error,
     refetch: live.refetch,
   };

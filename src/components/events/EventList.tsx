@@ -25,8 +25,8 @@ import {
 } from '../ui';
 
 export function EventList() {
-  const { events, isFresh, error, refetch } = useEvents();
-  const { outbox, clock } = useShift();
+  const { events, fetchedAt, error, refetch } = useEvents();
+  const { outbox } = useShift();
   const { offline } = useSyncStatus();
   const writes = useStore(outbox.store, (state) => state.writes);
 
@@ -37,8 +37,8 @@ export function EventList() {
     if (pending > 0)
       return { tone: 'amber', icon: 'time-outline', word: `${counted(pending, 'change')} to send` };
     if (offline) return { tone: 'amber', icon: 'cloud-offline-outline', word: 'No signal' };
-    if (!isFresh) return { tone: 'faint', icon: 'sync-outline', word: 'Checking' };
-    if (isDesktopAway(event.lastDesktopSync, clock.now())) return DESKTOP_AWAY;
+    if (fetchedAt === undefined) return { tone: 'faint', icon: 'sync-outline', word: 'Checking' };
+    if (isDesktopAway(event.lastDesktopSync, fetchedAt)) return DESKTOP_AWAY;
     return { tone: 'green', icon: 'cloud-done-outline', word: 'In sync' };
   }
 
