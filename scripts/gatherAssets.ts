@@ -22,9 +22,11 @@ for (const [folder, files] of Object.entries(SERVED_FILES)) {
 
 const licences = (await getProjectLicenses('package.json')).map(
   ({ dependencies, content, notices }) => ({
-    packages: dependencies,
+    packages: dependencies.sort(),
     text: [content, ...notices].join('\n\n'),
   }),
 );
+// The library's order differs between installations.
+licences.sort((a, b) => (a.packages.join() < b.packages.join() ? -1 : 1));
 await mkdir('src/generated', { recursive: true });
 await writeFile('src/generated/licences.json', JSON.stringify(licences));

@@ -29,7 +29,7 @@ export function everyScreen({ eventId, idOf }) {
     '(crew)/changes': 'Nothing is waiting',
     about: 'One event, the whole crew',
     privacy: 'About racers',
-    licences: /@babel\/parser/,
+    licences: /@babel\/core/,
     '+not-found': 'Off the track',
     ...Object.fromEntries(
       Object.entries(inEvent).map(([route, text]) => [`(crew)/event/[eventId]/${route}`, text]),
