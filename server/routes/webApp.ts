@@ -16,7 +16,9 @@ export const webAppRoutes: FastifyPluginAsync<{ folder: string }> = async (app, 
       directives: {
         defaultSrc: ["'self'"],
         scriptSrc: ["'self'", "'wasm-unsafe-eval'"],
+        // react-native-web and expo-font create style elements at run time, without a nonce.
         styleSrc: ["'self'", "'unsafe-inline'"],
+        styleSrcAttr: ["'none'"],
         imgSrc: ["'self'", 'data:', 'blob:'],
         objectSrc: ["'none'"],
         baseUri: ["'none'"],
