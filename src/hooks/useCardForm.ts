@@ -7,12 +7,15 @@ import { asTyped, readTyped, type Typed } from '../../domain/typedFields';
 export function useCardForm(start: Card, onConfirm: (card: Card) => void) {
   const [typed, setTyped] = useState({ ...start, memberExpiry: asTyped(start.memberExpiry) });
   const [errors, setErrors] = useState<Typed>({});
+  const [isEdited, setIsEdited] = useState(false);
 
   return {
     typed,
+    isEdited,
     errors,
     change(field: keyof Card, text: string) {
       setTyped({ ...typed, [field]: text });
+      setIsEdited(true);
       setErrors({ ...errors, [field]: undefined });
     },
     confirm() {

@@ -100,3 +100,14 @@ test("the system's Back asks about unsaved edits", async () => {
 
   expect(screen.getByLabelText('Hometown')).toHaveDisplayValue('Elko');
 });
+
+test('Back asks before it discards a typed membership card', async () => {
+  await workAs('checkin', jo());
+  await tap('Verify membership');
+  await type('Name on the card', 'Jo Smith');
+
+  await tap('Back');
+  await tap('Keep editing');
+
+  expect(screen.getByLabelText('Name on the card')).toHaveDisplayValue('Jo Smith');
+});

@@ -1,6 +1,7 @@
 /** A card's details to confirm, correct or type. Confirming saves them and returns to the racer. */
 
 import { router } from 'expo-router';
+import { useEffect, useState } from 'react';
 import type { Card } from '../../../domain/cards/card';
 import { doubtAbout, recordCard } from '../../../domain/cards/cardHolders';
 import type { CardText } from '../../../domain/cards/cardText';
@@ -8,6 +9,7 @@ import type { Listing } from '../../../domain/entryList';
 import { RACER_FIELD_LABELS } from '../../../domain/fields';
 import { useCardForm, usePlaces, useRaceDay, useSubmit } from '../../hooks';
 import { expiryHint, KEYBOARDS } from '../racer/keyboards';
+import { UnsavedChangesGuard } from '../racer/UnsavedChangesGuard';
 import { Button, Chip, Field, Row } from '../ui';
 
 interface CardFormProps extends Listing {
@@ -17,16 +19,22 @@ interface CardFormProps extends Listing {
 
 export function CardForm({ entry, racer, read }: CardFormProps) {
   const { day } = useRaceDay();
-  const places = usePlaces();
+  const racerPath = usePlaces().entry(entry.id);
   const submit = useSubmit();
+  const [isSaved, setIsSaved] = useState(false);
+
+  // Navigation waits for the render that disables the guard.
+  useEffect(() => {
+    if (isSaved) router.dismissTo(racerPath);
+  }, [isSaved, racerPath]);
 
   async function save(card: Card) {
     if (await submit([recordCard(card, racer, entry)], { message: 'Card saved' })) {
-      router.dismissTo(places.entry(entry.id));
+      setIsSaved(true);
     }
   }
 
-  const { typed, errors, change, confirm } = useCardForm(read ?? racer, save);
+  const { typed, isEdited, errors, change, confirm } = useCardForm(read ?? racer, save);
   const fieldOf = (field: 'memberNumber' | 'memberExpiry') => ({
     ...KEYBOARDS[field],
     label: RACER_FIELD_LABELS[field],
@@ -62,6 +70,7 @@ export function CardForm({ entry, racer, read }: CardFormProps) {
         onChangeText={(text) => change('scannedName', text)}
       />
       <Button large title="Confirm card" icon="checkmark" onPress={confirm} />
+      <UnsavedChangesGuard enabled={isEdited && !isSaved} />
     </>
   );
 }
