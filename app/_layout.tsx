@@ -2,6 +2,7 @@
 
 import '../src/services/plainSchemas';
 import { Stack } from 'expo-router';
+import { usePreloadAnimatedScreens } from '../src/components/shell/AnimatedScreen';
 import { DeviceProvider } from '../src/components/shell/DeviceProvider';
 import { useSession, useStackOptions } from '../src/hooks';
 
@@ -22,6 +23,7 @@ function Routes() {
 }
 
 export default function AppLayout() {
+  usePreloadAnimatedScreens();
   return (
     <DeviceProvider>
       <Routes />

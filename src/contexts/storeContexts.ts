@@ -1,7 +1,7 @@
 /** The stores that screens reach for: the device's, the signed-in user's and the open event's. */
 
 import { createContext, useContext, type Context } from 'react';
-import type { EventFeed } from '../stores/eventFeed';
+import type { EventFeed, EventView } from '../stores/eventFeed';
 import type { SettingsStore } from '../stores/deviceSettings';
 import type { Session } from '../stores/session';
 import type { Shift } from '../stores/shift';
@@ -16,6 +16,7 @@ export interface Device {
 export const DeviceContext = createContext<Device | undefined>(undefined);
 export const ShiftContext = createContext<Shift | undefined>(undefined);
 export const FeedContext = createContext<EventFeed | undefined>(undefined);
+export const EventViewContext = createContext<EventView | undefined>(undefined);
 
 export function useProvided<Value>(context: Context<Value | undefined>): Value {
   const value = useContext(context);

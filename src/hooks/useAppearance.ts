@@ -1,4 +1,4 @@
-/** The palette and the text scale. */
+/** The palette, the text scale and the motion preference. */
 
 import { useContext } from 'react';
 import { AppearanceContext } from '../contexts/AppearanceContext';

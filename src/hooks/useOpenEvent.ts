@@ -2,13 +2,17 @@
 
 import { useQuery } from '@tanstack/react-query';
 import { router, useIsFocused, useLocalSearchParams } from 'expo-router';
-import { useEffect, useMemo } from 'react';
+import { useEffect, useMemo, useSyncExternalStore } from 'react';
 import { useStore } from 'zustand';
 import { SECOND } from '../../domain/limits';
 import { useSettings } from './useSettings';
 import { useShift } from './useShift';
 
 const POLL_EVERY = 2 * SECOND;
+
+function skipSubscription() {
+  return () => {};
+}
 
 export function useOpenEvent() {
   const { eventId } = useLocalSearchParams<{ eventId: string }>();
@@ -17,6 +21,11 @@ export function useOpenEvent() {
   const inView = useIsFocused();
   const feed = useMemo(() => shift.feedOf(eventId), [shift, eventId]);
   const role = useStore(feed.store, (state) => state.view?.role);
+  // A covered screen does not subscribe. It reads the view again on focus or when the role changes.
+  const view = useSyncExternalStore(
+    inView ? feed.store.subscribe : skipSubscription,
+    () => feed.store.getState().view,
+  );
   const removed = useStore(shift.store, (state) => eventId in state.removedFrom);
 
   const poll = useQuery({
@@ -41,7 +50,7 @@ export function useOpenEvent() {
   return {
     eventId,
     feed,
-    role: removed ? undefined : role,
+    view: removed ? undefined : view,
     error: poll.error,
     retry: poll.refetch,
   };

@@ -1,17 +1,12 @@
 /** The open event with the pending writes applied, and the user's role in it. */
 
-import { useMemo } from 'react';
-import { useStore } from 'zustand';
-import { FeedContext, useProvided } from '../contexts/storeContexts';
+import { EventViewContext, FeedContext, useProvided } from '../contexts/storeContexts';
 import { placesIn } from '../services/places';
 
 export function useRaceDay() {
-  const view = useStore(useProvided(FeedContext).store, (state) => state.view);
-  if (!view) throw new Error('A screen read the event before it had opened');
-  return view;
+  return useProvided(EventViewContext);
 }
 
 export function usePlaces() {
-  const { eventId } = useProvided(FeedContext);
-  return useMemo(() => placesIn(eventId), [eventId]);
+  return placesIn(useProvided(FeedContext).eventId);
 }

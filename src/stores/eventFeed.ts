@@ -22,9 +22,15 @@ import type { NewWrite, Outbox } from './outbox';
 import { createOverlay } from './overlay';
 import { isAheadOf, isUnsent } from './queuedWrite';
 
+/** The event with the pending writes applied, and the user's role in it. */
+export interface EventView {
+  day: RaceDay;
+  role: Role;
+}
+
 interface FeedState {
   /** Absent until the cache or the server has given the event. */
-  view?: { day: RaceDay; role: Role };
+  view?: EventView;
   /** As of the last poll that got through. */
   desktopAway: boolean;
   /** The event could not be stored, so it would not survive a restart offline. */

@@ -1,6 +1,6 @@
 import { smallEvent } from '../support/smallEvent';
 import { button, expect, field, shown, test } from './fixtures';
-import { centreOf, expectStored, fingerOn } from './steps';
+import { centreOf, expectStored, fingerOn, waitForPreload } from './steps';
 
 const gatePath = (event, ownId) => `/staging/${event.idOf('motos', ownId)}`;
 
@@ -114,7 +114,7 @@ test("offline, search finds a rider's motos and every gate opens", async ({
   context,
   workAs,
 }) => {
-  await workAs('stager');
+  await Promise.all([waitForPreload(page), workAs('stager')]);
   await expect(button(page, /^Staging/)).toBeVisible();
   await context.setOffline(true);
   await button(page, /^Staging/).click();

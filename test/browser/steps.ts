@@ -51,3 +51,12 @@ export async function fingerOn(page) {
   };
   return finger;
 }
+
+export const ANIMATED_SCREENS_BUNDLE = /animatedScreens-\w+\.js/;
+
+/** Waits for the download that, for a user, takes place while they sign in. */
+export function waitForPreload(page) {
+  return page.waitForEvent('requestfinished', (request) =>
+    ANIMATED_SCREENS_BUNDLE.test(request.url()),
+  );
+}

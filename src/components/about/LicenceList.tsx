@@ -1,20 +1,15 @@
 /** The libraries in Gatehand, grouped by licence. A tap shows the licence's text. */
 
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
+import { useBundle } from '../../hooks';
 import { loadLicences, type Licence } from '../../services/licences';
 import { Awaiting, Column, Icon, ListRow, LongList, Panel, Words } from '../ui';
 
 export function LicenceList() {
-  const [licences, setLicences] = useState<Licence[]>();
-  const [error, setError] = useState<Error | null>(null);
+  const { data: licences, error, retry } = useBundle('licences', loadLicences);
   const [open, setOpen] = useState<Licence>();
 
-  useEffect(() => {
-    if (!error) loadLicences().then(setLicences, setError);
-  }, [error]);
-
-  if (!licences)
-    return <Awaiting what="the licences" error={error} onRetry={() => setError(null)} />;
+  if (!licences) return <Awaiting what="the licences" error={error} onRetry={retry} />;
   return (
     <LongList
       items={licences}

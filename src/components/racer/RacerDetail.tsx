@@ -6,33 +6,22 @@ import type { Listing } from '../../../domain/entryList';
 import { classesLabel, className } from '../../../domain/labels';
 import { entriesOf } from '../../../domain/lineups';
 import { can } from '../../../domain/permissions';
-import { useLeaveGuard, usePlaces, useRaceDay, useRacerForm } from '../../hooks';
+import { useDeferredMount, usePlaces, useRaceDay, useRacerForm } from '../../hooks';
 import { EventScreen } from '../shell/EventScreen';
-import {
-  Button,
-  Confirm,
-  DISCARD_TYPING,
-  Notice,
-  Page,
-  Panel,
-  QrCode,
-  Row,
-  SectionLabel,
-  Sheet,
-  Words,
-} from '../ui';
+import { Button, Notice, Page, Panel, QrCode, Row, SectionLabel, Words } from '../ui';
 import { CheckInAll } from './CheckInAll';
 import { Checks } from './Checks';
 import { ClassCard } from './ClassCard';
 import { LostEdits } from './LostEdits';
 import { RacerFields } from './RacerFields';
 import { RiderHeading } from './RiderHeading';
+import { UnsavedChangesGuard } from './UnsavedChangesGuard';
 
 export function RacerDetail({ entry, racer }: Listing) {
   const { day, role } = useRaceDay();
   const places = usePlaces();
   const form = useRacerForm(racer);
-  const guard = useLeaveGuard(form.unsaved);
+  const isFullyMounted = useDeferredMount();
 
   const saveBar = (
     <>
@@ -97,20 +86,19 @@ export function RacerDetail({ entry, racer }: Listing) {
           <ClassCard key={each.id} entry={each} racer={racer} />
         ))}
 
-        <RacerFields form={form} />
-
-        <SectionLabel title="Entry code" />
-        <QrCode text={entryCode(entry.id)} label="This entry's QR code" />
-        <Words size="detail" ink="faint" centred>
-          Scanning this at the desk finds the rider.
-        </Words>
+        {isFullyMounted && (
+          <>
+            <RacerFields form={form} />
+            <SectionLabel title="Entry code" />
+            <QrCode text={entryCode(entry.id)} label="This entry's QR code" />
+            <Words size="detail" ink="faint" centred>
+              Scanning this at the desk finds the rider.
+            </Words>
+          </>
+        )}
       </Page>
 
-      {guard.asking && (
-        <Sheet title="Leave without saving?" onClose={guard.stay}>
-          <Confirm {...DISCARD_TYPING} onCancel={guard.stay} onConfirm={guard.leave} />
-        </Sheet>
-      )}
+      <UnsavedChangesGuard enabled={form.unsaved} />
     </EventScreen>
   );
 }

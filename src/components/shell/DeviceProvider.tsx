@@ -2,12 +2,13 @@
 
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { StatusBar } from 'expo-status-bar';
-import { useContext, useEffect, useMemo, useState, type ReactNode } from 'react';
+import { useContext, useEffect, useState, type ReactNode } from 'react';
 import { useColorScheme } from 'react-native';
 import { useStore } from 'zustand';
 import { AppearanceContext } from '../../contexts/AppearanceContext';
 import { ClientContext } from '../../contexts/ClientContext';
 import { DeviceContext, type Device } from '../../contexts/storeContexts';
+import { useReducedMotion } from '../../hooks';
 import { prepareOfflineStart } from '../../services/offlineStart';
 import type { Connect } from '../../services/raceClient';
 import { deviceShelf } from '../../services/shelf';
@@ -36,10 +37,12 @@ export function DeviceProvider({ children }: DeviceProviderProps) {
   const { theme, textSize } = useStore(device.settings.store);
   const systemTheme = useColorScheme();
   const isDark = (theme === 'system' ? systemTheme : theme) === 'dark';
-  const appearance = useMemo(
-    () => ({ palette: PALETTES[isDark ? 'dark' : 'light'], textScale: TEXT_SCALES[textSize] }),
-    [isDark, textSize],
-  );
+  const reducedMotion = useReducedMotion();
+  const appearance = {
+    palette: PALETTES[isDark ? 'dark' : 'light'],
+    textScale: TEXT_SCALES[textSize],
+    reducedMotion,
+  };
 
   useEffect(() => {
     // Offline, this fails and the worker that is already installed carries on.

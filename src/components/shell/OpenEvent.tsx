@@ -3,7 +3,7 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { can, whyNot, type Ability } from '../../../domain/permissions';
-import { FeedContext } from '../../contexts/storeContexts';
+import { EventViewContext, FeedContext } from '../../contexts/storeContexts';
 import { useOpenEvent } from '../../hooks';
 import { placesIn } from '../../services/places';
 import { Awaiting, Button, Guidance, Screen } from '../ui';
@@ -14,22 +14,22 @@ interface OpenEventProps {
 }
 
 export function OpenEvent({ needs, children }: OpenEventProps) {
-  const { eventId, feed, role, error, retry } = useOpenEvent();
+  const { eventId, feed, view, error, retry } = useOpenEvent();
   const { home } = placesIn(eventId);
 
-  if (!role) {
+  if (!view) {
     return (
       <Screen title="Event">
         <Awaiting what="this event" error={error} onRetry={retry} />
       </Screen>
     );
   }
-  if (needs && !can(role, needs)) {
+  if (needs && !can(view.role, needs)) {
     return (
       <Screen title="Not for your role" parent={home}>
         <Guidance
           icon="lock-closed-outline"
-          title={whyNot(role, needs)}
+          title={whyNot(view.role, needs)}
           body="The promoter can change your role."
         >
           <Button title="Go to Home" onPress={() => router.dismissTo(home)} />
@@ -37,5 +37,9 @@ export function OpenEvent({ needs, children }: OpenEventProps) {
       </Screen>
     );
   }
-  return <FeedContext value={feed}>{children}</FeedContext>;
+  return (
+    <FeedContext value={feed}>
+      <EventViewContext value={view}>{children}</EventViewContext>
+    </FeedContext>
+  );
 }

@@ -1,13 +1,18 @@
 /** A gate's riders in pick order. A reorder slides the rows and marks the ones that moved. */
 
-import { useMemo, useState } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
-import Animated, { LinearTransition } from 'react-native-reanimated';
+import { Fragment, useState } from 'react';
+import { ScrollView } from 'react-native';
 import { className } from '../../../domain/labels';
 import { requireRow } from '../../../domain/raceDay';
 import { ridersIn, sharingPlates, type Gate, type GateRider } from '../../../domain/staging';
-import { useGates, useMoves, useRaceDay, useSettings, useSteadyOrder } from '../../hooks';
-import { MOTION_MS, space } from '../../theme';
+import {
+  useDeferredRows,
+  useGates,
+  useMoves,
+  useRaceDay,
+  useSettings,
+  useSteadyOrder,
+} from '../../hooks';
 import { Column, pageStyles, SectionLabel } from '../ui';
 import { PickMenu } from './PickMenu';
 import { PickRow } from './PickRow';
@@ -17,31 +22,29 @@ interface PickListProps {
   riders: GateRider[];
 }
 
-const SLIDE = LinearTransition.duration(MOTION_MS);
-
-const pickIdOf = ({ pick }: GateRider) => pick.id;
+const getPickId = ({ pick }: GateRider) => pick.id;
 
 export function PickList({ gate, riders }: PickListProps) {
   const { day } = useRaceDay();
   const { previous } = useGates().around(gate);
   const { nameFormat, showFrameNumber } = useSettings();
-  const { items, touchProps } = useSteadyOrder(riders, pickIdOf);
-  const moves = useMoves(items.map(pickIdOf));
-  const [menuFor, setMenuFor] = useState<string>();
+  const { items, touchProps } = useSteadyOrder(riders, getPickId);
+  const mountedRiders = useDeferredRows(items);
+  const moves = useMoves(items.map(getPickId));
+  const [menuPickId, setMenuPickId] = useState<string>();
 
-  const justRaced = useMemo(
-    () => new Set(ridersIn(day, previous?.motos ?? []).map(({ racer }) => racer.id)),
-    [day, previous],
+  const previousRacerIds = new Set(
+    ridersIn(day, previous?.motos ?? []).map(({ racer }) => racer.id),
   );
-  const twins = sharingPlates(items);
-  const inMenu = riders.find(({ pick }) => pick.id === menuFor);
+  const duplicateNumberIds = sharingPlates(items);
+  const menuRider = riders.find(({ pick }) => pick.id === menuPickId);
 
   return (
     <>
       <ScrollView contentContainerStyle={[pageStyles.column, pageStyles.scrolled]}>
         <Column gap="snug" {...touchProps}>
-          {items.map((rider) => (
-            <Animated.View key={rider.pick.id} layout={SLIDE} style={styles.slot}>
+          {mountedRiders.map((rider) => (
+            <Fragment key={rider.pick.id}>
               {gate.motos.length > 1 && rider.turn === 1 && (
                 <SectionLabel
                   title={className(day, requireRow(day, 'motos', rider.pick.motoId).classId)}
@@ -51,20 +54,16 @@ export function PickList({ gate, riders }: PickListProps) {
                 {...rider}
                 nameFormat={nameFormat}
                 showFrameNumber={showFrameNumber}
-                backToBack={justRaced.has(rider.racer.id)}
-                sharesPlate={twins.has(rider.racer.id)}
+                backToBack={previousRacerIds.has(rider.racer.id)}
+                sharesPlate={duplicateNumberIds.has(rider.racer.id)}
                 move={moves.get(rider.pick.id)}
-                onMenu={setMenuFor}
+                onMenu={setMenuPickId}
               />
-            </Animated.View>
+            </Fragment>
           ))}
         </Column>
       </ScrollView>
-      {inMenu && <PickMenu rider={inMenu} onClose={() => setMenuFor(undefined)} />}
+      {menuRider && <PickMenu rider={menuRider} onClose={() => setMenuPickId(undefined)} />}
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  slot: { gap: space.snug },
-});

@@ -2,11 +2,12 @@
 
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
+import Animated, { LinearTransition } from 'react-native-reanimated';
 import { formatName, type NameFormat } from '../../../domain/names';
 import type { GateRider } from '../../../domain/staging';
 import { dotted } from '../../../domain/wording';
 import { useAppearance, usePresence, type Move } from '../../hooks';
-import { space, target } from '../../theme';
+import { MOTION_MS, space, target } from '../../theme';
 import { checkInStatus } from '../entries/statuses';
 import {
   Badge,
@@ -30,6 +31,7 @@ interface PickRowProps extends GateRider {
   onMenu: (pickId: string) => void;
 }
 
+const REORDER_TRANSITION = LinearTransition.duration(MOTION_MS);
 const BACK_TO_BACK: Status = { icon: 'repeat-outline', word: 'In the race before', tone: 'amber' };
 const SHARED_PLATE: Status = { icon: 'copy-outline', word: 'Duplicate number', tone: 'amber' };
 const MOVES: Record<Move, { icon: IconName; word: string }> = {
@@ -66,47 +68,49 @@ export const PickRow = memo(function PickRow({
   ];
 
   return (
-    <ListRow
-      label={dotted([`Pick ${turn}: #${racer.number} ${name}`, ...said])}
-      tone={move ? 'amber' : presenceTone}
-      onPress={() => mark([{ pick, racer }], 'present')}
-      trailing={
-        <Touch
-          label={`Menu for #${racer.number} ${name}`}
-          onPress={() => onMenu(pick.id)}
-          style={styles.menu}
-        >
-          <Icon name="ellipsis-vertical" />
-        </Touch>
-      }
-    >
-      <View style={[styles.turn, { minWidth: 22 * textScale }]}>
-        <Words size="title" weight="600" ink="secondary">
-          {turn}
-        </Words>
-        {move && <Icon name={MOVES[move].icon} size={16} ink="amber" />}
-      </View>
-      <NumberTile text={racer.number} />
-      <Column fill>
-        <Words size="title" weight="600" numberOfLines={2}>
-          {name}
-        </Words>
-        {frameNumber ? (
-          <Words size="detail" ink="secondary">
-            {frameNumber}
+    <Animated.View layout={REORDER_TRANSITION}>
+      <ListRow
+        label={dotted([`Pick ${turn}: #${racer.number} ${name}`, ...said])}
+        tone={move ? 'amber' : presenceTone}
+        onPress={() => mark([{ pick, racer }], 'present')}
+        trailing={
+          <Touch
+            label={`Menu for #${racer.number} ${name}`}
+            onPress={() => onMenu(pick.id)}
+            style={styles.menu}
+          >
+            <Icon name="ellipsis-vertical" />
+          </Touch>
+        }
+      >
+        <View style={[styles.turn, { minWidth: 22 * textScale }]}>
+          <Words size="title" weight="600" ink="secondary">
+            {turn}
           </Words>
-        ) : null}
-        <View style={styles.statuses}>
-          {/* As wide as its longest word, so that a mark never changes the row's height. */}
-          <View style={{ minWidth: 72 * textScale }}>
-            <Badge bare {...presence} />
-          </View>
-          {flags.map((flag) => (
-            <Badge key={flag.word} bare {...flag} />
-          ))}
+          {move && <Icon name={MOVES[move].icon} size={16} ink="amber" />}
         </View>
-      </Column>
-    </ListRow>
+        <NumberTile text={racer.number} />
+        <Column fill>
+          <Words size="title" weight="600" numberOfLines={2}>
+            {name}
+          </Words>
+          {frameNumber ? (
+            <Words size="detail" ink="secondary">
+              {frameNumber}
+            </Words>
+          ) : null}
+          <View style={styles.statuses}>
+            {/* As wide as its longest word, so that a mark never changes the row's height. */}
+            <View style={{ minWidth: 72 * textScale }}>
+              <Badge bare {...presence} />
+            </View>
+            {flags.map((flag) => (
+              <Badge key={flag.word} bare {...flag} />
+            ))}
+          </View>
+        </Column>
+      </ListRow>
+    </Animated.View>
   );
 });
 

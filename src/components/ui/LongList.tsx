@@ -2,6 +2,7 @@
 
 import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
+import { useRecycledKeys } from '../../hooks/useRecycledKeys';
 import { space } from '../../theme';
 import { pageStyles } from './pageStyles';
 
@@ -31,6 +32,7 @@ export function LongList<Item>({
   const length = rowHeight && rowHeight + space.snug;
   const list = useRef<FlatList<Item>>(null);
   const [openedAt] = useState(startAt);
+  const getKey = useRecycledKeys(items, keyOf, showing);
   const shown = useRef(showing);
   useEffect(() => {
     if (shown.current !== showing) list.current?.scrollToOffset({ offset: 0, animated: false });
@@ -41,7 +43,7 @@ export function LongList<Item>({
     <FlatList
       ref={list}
       data={items}
-      keyExtractor={keyOf}
+      keyExtractor={getKey}
       renderItem={({ item }) => <View style={styles.row}>{renderRow(item)}</View>}
       getItemLayout={
         length ? (_items, index) => ({ length, offset: length * index, index }) : undefined

@@ -5,7 +5,6 @@
 
 import type { ReactNode } from 'react';
 import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
-import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useAppearance } from '../../hooks/useAppearance';
 import { useLayout } from '../../hooks/useLayout';
@@ -25,7 +24,7 @@ interface SheetProps {
 }
 
 export function Sheet({ title, onClose, children, anchored }: SheetProps) {
-  const { palette } = useAppearance();
+  const { palette, reducedMotion } = useAppearance();
   const { isTablet } = useLayout();
   const insets = useSafeAreaInsets();
   // The screen's own toast is behind the sheet, and a failure must be seen.
@@ -37,7 +36,7 @@ export function Sheet({ title, onClose, children, anchored }: SheetProps) {
       statusBarTranslucent
       navigationBarTranslucent
       supportedOrientations={['portrait', 'landscape']}
-      animationType={useReducedMotion() ? 'none' : 'fade'}
+      animationType={reducedMotion ? 'none' : 'fade'}
       onRequestClose={onClose}
       aria-label={title}
     >

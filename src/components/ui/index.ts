@@ -30,7 +30,6 @@ export { SectionLabel } from './SectionLabel';
 export { Segments } from './Segments';
 export { Sheet } from './Sheet';
 export { SideBySide } from './SideBySide';
-export { Swipeable } from './Swipeable';
 export { Toggle } from './Toggle';
 export { Toolbar } from './Toolbar';
 export { Touch } from './Touch';

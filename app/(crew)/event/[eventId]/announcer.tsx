@@ -1,12 +1,12 @@
 /** Announcer. */
 
-import { Announcer } from '../../../../src/components/announcer/Announcer';
+import { AnimatedScreen } from '../../../../src/components/shell/AnimatedScreen';
 import { OpenEvent } from '../../../../src/components/shell/OpenEvent';
 
 export default function AnnouncerRoute() {
   return (
     <OpenEvent needs="announce">
-      <Announcer />
+      <AnimatedScreen name="Announcer" />
     </OpenEvent>
   );
 }

@@ -1,12 +1,12 @@
 /** Manual Scoring: one moto. */
 
-import { ScoreSheet } from '../../../../../src/components/scoring/ScoreSheet';
+import { AnimatedScreen } from '../../../../../src/components/shell/AnimatedScreen';
 import { OpenEvent } from '../../../../../src/components/shell/OpenEvent';
 
 export default function ScoreSheetRoute() {
   return (
     <OpenEvent needs="submitResult">
-      <ScoreSheet />
+      <AnimatedScreen name="ScoreSheet" />
     </OpenEvent>
   );
 }

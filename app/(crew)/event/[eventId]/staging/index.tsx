@@ -1,12 +1,12 @@
 /** Staging: the race order. */
 
+import { AnimatedScreen } from '../../../../../src/components/shell/AnimatedScreen';
 import { OpenEvent } from '../../../../../src/components/shell/OpenEvent';
-import { Staging } from '../../../../../src/components/staging/Staging';
 
 export default function StagingRoute() {
   return (
     <OpenEvent needs="markPresence">
-      <Staging />
+      <AnimatedScreen name="Staging" />
     </OpenEvent>
   );
 }
