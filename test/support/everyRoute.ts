@@ -117,7 +117,10 @@ export const ROUTES = {
   'PUT /desktop/events/:id': [ANY_DESKTOP, fromTower(smallEvent())],
   'POST /desktop/events/:id/promoter-code': [OWN_DESKTOP, fromTower()],
   'POST /desktop/events/:id/heartbeat': [OWN_DESKTOP, fromTower()],
-  'GET /desktop/events/:id/roster': [OWN_DESKTOP, fromTower()],
+  'GET /desktop/events/:id/roster': [
+    OWN_DESKTOP,
+    () => ({ id: 'event', query: { cursor: 'old' } }),
+  ],
   'GET /desktop/events/:id/changes': [OWN_DESKTOP, fromTower()],
   'GET /desktop/events/:id/results': [OWN_DESKTOP, fromTower()],
   'POST /desktop/events/:id/changes/applied': [OWN_DESKTOP, fromTower({ ids: [randomUUID()] })],
