@@ -86,7 +86,10 @@ export const desktopRoutes: Routes = async (app, services) => {
     '/events/:id/roster',
     {
       schema: {
-        ...desktopCall('The event as it stands, or what changed since a cursor', shapes.rosterReply),
+        ...desktopCall(
+          'The event as it stands, or what changed since a cursor',
+          shapes.rosterReply,
+        ),
         querystring: z.object({ cursor: text('The cursor', LIMITS.id).optional() }),
       },
     },
