@@ -1,5 +1,6 @@
 /** `npm run dev`: the real server and app, with mail in the terminal and a sample race day. */
 
+import { setTimeout as sleep } from 'node:timers/promises';
 import { ROLES } from '../domain/records';
 import { startExpo } from '../scripts/expo';
 import { createDesktopKey, replaceDesktopKey } from '../server/accounts/desktopKeys';
@@ -14,6 +15,10 @@ import { terminalMailer } from './terminalMailer';
 const HOST = process.env.HOST || '127.0.0.1';
 const APP_PORT = process.env.APP_PORT || '8081';
 const DESKTOP = 'Sample tower';
+
+async function waitUntilReachable(url: string): Promise<void> {
+  while (!(await fetch(url).catch(() => undefined))) await sleep(200);
+}
 
 try {
   const url = await ensureDatabase('gatehand_dev');
@@ -41,6 +46,7 @@ try {
   process.on('exit', () => expo.kill());
   for (const signal of ['SIGINT', 'SIGTERM']) process.on(signal, () => process.exit());
 
+  await waitUntilReachable(`http://localhost:${APP_PORT}/status`);
   console.log(`
 Gatehand is running.
 
@@ -50,6 +56,7 @@ Gatehand is running.
   Bridge     ${folder} (save a change to its lists or line-ups, and the app follows)
   Accounts   ${ROLES.map(emailOf).join('\n             ')}
 
+The first page load bundles the app, which can take a minute.
 Sign in with any address. Its code will appear here.
 `);
 } catch (error) {

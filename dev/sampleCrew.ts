@@ -1,6 +1,7 @@
 /** An account for each role, and the morning's check-ins. */
 
 import { randomUUID } from 'node:crypto';
+import { groupBy } from '../domain/collections';
 import { DAY } from '../domain/limits';
 import { ROLES, type Role } from '../domain/records';
 import { atDoor } from '../server/database/actors';
@@ -49,9 +50,10 @@ export async function workTheMorning(
   );
   const desk = httpClient({ server, token });
   const entries = (await desk.readDay(eventId)).changes?.entries ?? [];
+  const entriesByRacer = [...groupBy(entries, (entry) => entry.racerId).values()];
   const arrived = entries.some((entry) => entry.checkedIn)
     ? []
-    : entries.filter((entry) => entry.racerId.charCodeAt(0) % 3 > 0);
+    : entriesByRacer.filter((_entries, racerIndex) => racerIndex % 3 > 0).flat();
   for (const { id } of arrived) {
     const at = new Date().toISOString();
     await desk.send({

@@ -20,7 +20,9 @@ for (const [folder, files] of Object.entries(SERVED_FILES)) {
   for (const file of files) await cp(`node_modules/${file}`, `${folder}/${basename(file)}`);
 }
 
-const licences = (await getProjectLicenses('package.json')).map(
+// Build tools that ship in no bundle, and whose licence files make the library print warnings.
+const exclude = ['fb-dotslash', '@bcoe/v8-coverage'];
+const licences = (await getProjectLicenses('package.json', { exclude })).map(
   ({ dependencies, content, notices }) => ({
     packages: dependencies.sort(),
     text: [content, ...notices].join('\n\n'),
