@@ -15,7 +15,7 @@ interface EntryRowProps {
   racer: Racer;
   className: string;
   height: number;
-  /** Puts the two verification statuses on a line each. */
+  /** For a narrow row: one verification status a line, and an initial for the first name. */
   stacked: boolean;
   onCheckIn: (racer: Racer, entry: Entry) => void;
 }
@@ -73,7 +73,7 @@ export const EntryRow = memo(function EntryRow({
       <NumberTile text={racer.number} />
       <Column fill>
         <Words weight="500" numberOfLines={1}>
-          {formatName(racer)}
+          {formatName(racer, stacked ? 'initialLast' : 'firstLast')}
         </Words>
         <Words size="detail" ink="secondary" numberOfLines={1}>
           {className}

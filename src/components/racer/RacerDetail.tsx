@@ -22,6 +22,9 @@ export function RacerDetail({ entry, racer }: Listing) {
   const places = usePlaces();
   const form = useRacerForm(racer);
   const isFullyMounted = useDeferredMount();
+  const entries = entriesOf(day, racer.id).sort((a, b) =>
+    className(day, a.classId).localeCompare(className(day, b.classId)),
+  );
 
   const saveBar = (
     <>
@@ -82,7 +85,7 @@ export function RacerDetail({ entry, racer }: Listing) {
         <LostEdits racerId={racer.id} />
 
         <SectionLabel title="Classes" />
-        {entriesOf(day, racer.id).map((each) => (
+        {entries.map((each) => (
           <ClassCard key={each.id} entry={each} racer={racer} />
         ))}
 

@@ -116,7 +116,7 @@ export function FinishingOrder({ scoring }: FinishingOrderProps) {
 }
 
 const styles = StyleSheet.create({
-  sheet: { gap: space.snug },
+  sheet: { gap: space.snug, paddingTop: space.snug },
   handle: {
     width: target.gloved,
     height: target.gloved,

@@ -15,23 +15,27 @@ interface PlateGridProps {
   byLaps: boolean;
 }
 
+// From this window width, at the standard text size, half of the window holds six plates.
+const SIX_COLUMN_WIDTH = 960;
+
 /** A small field gets larger plates. */
-function columnsFor(plates: number, isCramped: boolean): number {
-  if (plates <= 15) return 3;
-  return plates <= 28 || isCramped ? 4 : 5;
+function getColumnCount(plateCount: number, layout: ReturnType<typeof useLayout>): number {
+  if (plateCount <= 15) return 3;
+  if (plateCount <= 28 || layout.isCramped) return 4;
+  return layout.width / layout.scale < SIX_COLUMN_WIDTH ? 5 : 6;
 }
 
 export function PlateGrid({ scoring, byLaps }: PlateGridProps) {
   const { grid, openedWith, riders, rows, sheet, blocked, mark } = scoring;
-  const { scale, isCramped } = useLayout();
+  const layout = useLayout();
   const tap = useCallback(
     (id: string) => mark({ kind: byLaps ? 'cross' : 'finish', id }),
     [mark, byLaps],
   );
   const standings = lapStandings(sheet.crossings);
   const twins = sharingPlates(grid);
-  const columns = columnsFor(openedWith, isCramped);
-  const textHeight = (lineOf('plate') + 2 * lineOf('caption')) * scale;
+  const columns = getColumnCount(openedWith, layout);
+  const textHeight = (lineOf('plate') + 2 * lineOf('caption')) * layout.scale;
   const cell = {
     width: `${100 / columns}%`,
     height: textHeight + (columns === 3 ? space.broad : space.tight),

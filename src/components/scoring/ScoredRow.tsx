@@ -33,7 +33,7 @@ export function ScoredRow({ id, standing, note, trailing, onPress }: ScoredRowPr
       ) : null}
       <NumberTile text={racer?.number ?? '?'} />
       <Column fill>
-        <Words weight="500" numberOfLines={1}>
+        <Words weight="500" numberOfLines={2}>
           {racer ? formatName(racer) : 'Muddy plate'}
         </Words>
         {note && <Badge bare {...note} />}

@@ -6,7 +6,7 @@ import Animated, { LinearTransition } from 'react-native-reanimated';
 import { formatName, type NameFormat } from '../../../domain/names';
 import type { GateRider } from '../../../domain/staging';
 import { dotted } from '../../../domain/wording';
-import { useAppearance, usePresence, type Move } from '../../hooks';
+import { useAppearance, useLayout, usePresence, type Move } from '../../hooks';
 import { MOTION_MS, space, target } from '../../theme';
 import { checkInStatus } from '../entries/statuses';
 import {
@@ -15,6 +15,7 @@ import {
   Icon,
   ListRow,
   NumberTile,
+  Row,
   Touch,
   Words,
   type IconName,
@@ -50,6 +51,7 @@ export const PickRow = memo(function PickRow({
   ...shown
 }: PickRowProps) {
   const { textScale } = useAppearance();
+  const { isCramped } = useLayout();
   const mark = usePresence();
   const name = formatName(racer, shown.nameFormat);
   const frameNumber = shown.showFrameNumber && (racer.frameNumber || 'No frame number');
@@ -67,6 +69,18 @@ export const PickRow = memo(function PickRow({
     move && MOVES[move].word,
   ];
 
+  const statusBadges = (
+    <View style={styles.statuses}>
+      {/* As wide as its longest word, so that a mark never changes the row's height. */}
+      <View style={{ minWidth: 72 * textScale }}>
+        <Badge bare {...presence} />
+      </View>
+      {flags.map((flag) => (
+        <Badge key={flag.word} bare {...flag} />
+      ))}
+    </View>
+  );
+
   return (
     <Animated.View layout={REORDER_TRANSITION}>
       <ListRow
@@ -83,31 +97,28 @@ export const PickRow = memo(function PickRow({
           </Touch>
         }
       >
-        <View style={[styles.turn, { minWidth: 22 * textScale }]}>
-          <Words size="title" weight="600" ink="secondary">
-            {turn}
-          </Words>
-          {move && <Icon name={MOVES[move].icon} size={16} ink="amber" />}
-        </View>
-        <NumberTile text={racer.number} />
-        <Column fill>
-          <Words size="title" weight="600" numberOfLines={2}>
-            {name}
-          </Words>
-          {frameNumber ? (
-            <Words size="detail" ink="secondary">
-              {frameNumber}
-            </Words>
-          ) : null}
-          <View style={styles.statuses}>
-            {/* As wide as its longest word, so that a mark never changes the row's height. */}
-            <View style={{ minWidth: 72 * textScale }}>
-              <Badge bare {...presence} />
+        <Column fill gap="tight">
+          <Row>
+            <View style={[styles.turn, { minWidth: 22 * textScale }]}>
+              <Words size="title" weight="600" ink="secondary">
+                {turn}
+              </Words>
+              {move && <Icon name={MOVES[move].icon} size={16} ink="amber" />}
             </View>
-            {flags.map((flag) => (
-              <Badge key={flag.word} bare {...flag} />
-            ))}
-          </View>
+            <NumberTile text={racer.number} />
+            <Column fill>
+              <Words size="title" weight="600" numberOfLines={2}>
+                {name}
+              </Words>
+              {frameNumber ? (
+                <Words size="detail" ink="secondary">
+                  {frameNumber}
+                </Words>
+              ) : null}
+              {!isCramped && statusBadges}
+            </Column>
+          </Row>
+          {isCramped && statusBadges}
         </Column>
       </ListRow>
     </Animated.View>

@@ -56,6 +56,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     paddingHorizontal: space.snug,
+    paddingVertical: space.tight,
     borderRadius: corner.round,
   },
 });

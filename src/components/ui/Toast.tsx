@@ -62,5 +62,5 @@ const styles = StyleSheet.create({
     borderRadius: corner.card,
     boxShadow: FLOATING_SHADOW,
   },
-  message: { flex: 1, paddingVertical: space.snug },
+  message: { flex: 1, minWidth: 0, paddingVertical: space.snug },
 });
