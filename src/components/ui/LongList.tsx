@@ -1,7 +1,7 @@
 /** A list that draws only the rows near the screen. It is fastest when they are of one height. */
 
-import { useEffect, useRef, useState, type ReactElement } from 'react';
-import { FlatList, StyleSheet, View } from 'react-native';
+import { useDeferredValue, useEffect, useRef, useState, type ReactElement } from 'react';
+import { FlatList, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useRecycledKeys } from '../../hooks/useRecycledKeys';
 import { space } from '../../theme';
 import { pageStyles } from './pageStyles';
@@ -33,6 +33,10 @@ export function LongList<Item>({
   const list = useRef<FlatList<Item>>(null);
   const [openedAt] = useState(startAt);
   const getKey = useRecycledKeys(items, keyOf, showing);
+  const windowHeight = useWindowDimensions().height;
+  // A new search or filter renders the rows in the viewport first, and the rest in the background.
+  const isSettled = useDeferredValue(showing) === showing;
+  const data = isSettled || !length ? items : items.slice(0, Math.floor(windowHeight / length));
   const shown = useRef(showing);
   useEffect(() => {
     if (shown.current !== showing) list.current?.scrollToOffset({ offset: 0, animated: false });
@@ -42,7 +46,7 @@ export function LongList<Item>({
   return (
     <FlatList
       ref={list}
-      data={items}
+      data={data}
       keyExtractor={getKey}
       renderItem={({ item }) => <View style={styles.row}>{renderRow(item)}</View>}
       getItemLayout={
