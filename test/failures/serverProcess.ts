@@ -5,7 +5,7 @@ import { once } from 'node:events';
 import { onTestFinished, vi } from 'vitest';
 import { httpClient } from '../../src/services/httpClient';
 import { PATIENTLY } from '../support/holdUp';
-import { openPostOffice } from './postOffice';
+import { startTestSmtpServer } from './testSmtpServer';
 
 export const CONNECTION_NAME = 'server under test';
 
@@ -33,7 +33,7 @@ export function spawnServer(settings) {
 }
 
 export async function startServer(settings) {
-  const server = spawnServer({ SMTP_URL: (await openPostOffice()).url, ...settings });
+  const server = spawnServer({ SMTP_URL: (await startTestSmtpServer()).url, ...settings });
   const origin = await Promise.race([
     vi.waitUntil(() => /serving at (\S+)/.exec(server.output)?.[1], PATIENTLY),
     server.ended.then(() => Promise.reject(new Error(server.output))),

@@ -8,14 +8,14 @@ import { uniqueEmail } from '../support/crew';
 import { createOwnedDatabase } from '../support/databaseUsers';
 import { callRoute } from '../support/everyRoute';
 import { createTestDatabase, openTrack } from '../support/track';
-import { openPostOffice } from './postOffice';
+import { startTestSmtpServer } from './testSmtpServer';
 import { spawnServer, startServer } from './serverProcess';
 
 test('two processes start together on an empty database, and serve as one', async () => {
   const testDatabase = await createTestDatabase();
   onTestFinished(testDatabase.drop);
-  const post = await openPostOffice();
-  const settings = { DATABASE_URL: testDatabase.url, SMTP_URL: post.url };
+  const smtp = await startTestSmtpServer();
+  const settings = { DATABASE_URL: testDatabase.url, SMTP_URL: smtp.url };
   const servers = await Promise.all([startServer(settings), startServer(settings)]);
   const track = await openTrack({ testDatabase });
   onTestFinished(track.close);
@@ -26,7 +26,7 @@ test('two processes start together on an empty database, and serve as one', asyn
   const email = uniqueEmail();
   for (let sent = 0; sent < THROTTLES.codesToEmail.most; sent += 1)
     await other().requestCode(email);
-  member = await other().openSession({ email, code: post.codeSentTo(email), displayName: 'Dee' });
+  member = await other().openSession({ email, code: smtp.codeSentTo(email), displayName: 'Dee' });
   await refused(other().requestCode(email), 'throttled');
   await other().joinEvent(joinCode);
 

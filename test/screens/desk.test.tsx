@@ -111,3 +111,20 @@ test('Back asks before it discards a typed membership card', async () => {
 
   expect(screen.getByLabelText('Name on the card')).toHaveDisplayValue('Jo Smith');
 });
+
+test('the notes field says that the announcer sees it', async () => {
+  await workAs('checkin', jo());
+
+  expect(await screen.findByText('Visible to the announcer.')).toBeOnTheScreen();
+});
+
+test('a scanned link is shown as selectable text instead of being opened', async () => {
+  const url = 'https://cards.example/m/1234567';
+  lens.allowed = true;
+  await workAs('checkin', '/scan');
+
+  await holdUp(url);
+
+  expect(screen.getByText(url)).toHaveProp('selectable', true);
+  expect(Linking.openURL).not.toHaveBeenCalled();
+});
