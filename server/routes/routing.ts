@@ -29,7 +29,8 @@ export function described<Reply extends z.ZodType>(summary: string, reply: Reply
 
 export function bearerOf(request: FastifyRequest): string {
   const bearer = /^Bearer (\S+)$/i.exec(request.headers.authorization ?? '')?.[1];
-  if (!bearer) throw new Refusal('signed_out', 'Sign in first.');
+  if (!bearer)
+    throw new Refusal('signed_out', 'Sign in first, or send a desktop key as the bearer token.');
   return bearer;
 }
 
