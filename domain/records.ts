@@ -117,7 +117,6 @@ export type Role = z.infer<typeof role>;
 export type Side = z.infer<typeof side>;
 export type MotoStatus = z.infer<typeof motoStatus>;
 export type Presence = z.infer<typeof presence>;
-export type FinishFlag = z.infer<typeof finishFlag>;
 
 export interface Stamp {
   at: string;
