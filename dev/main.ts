@@ -8,7 +8,7 @@ import { buildServer } from '../server/buildServer';
 import { openDatabase } from '../server/database/database';
 import { migrate } from '../server/database/migrate';
 import { ensureDatabase } from './postgres';
-import { emailOf, hireSampleCrew, workTheMorning } from './sampleCrew';
+import { emailOf, hireSampleCrew, seedCheckIns } from './sampleCrew';
 import { startSampleDesktop } from './sampleDesktop';
 import { terminalMailer } from './terminalMailer';
 
@@ -39,7 +39,7 @@ try {
   );
   const { eventId, joinCode, folder } = await startSampleDesktop({ server, key });
   await hireSampleCrew(database, eventId);
-  await workTheMorning(database, server, eventId);
+  await seedCheckIns(database, server, eventId);
 
   const expo = startExpo(['start', '--port', APP_PORT], { EXPO_PUBLIC_GATEHAND_URL: server });
   expo.on('exit', (code) => process.exit(code ?? 0));

@@ -34,8 +34,8 @@ export async function hireSampleCrew(database: Database, eventId: string): Promi
   });
 }
 
-/** Checks in two riders of every three, unless the day has already begun. */
-export async function workTheMorning(
+/** Checks in two racers of every three, unless the event already has a check-in. */
+export async function seedCheckIns(
   database: Database,
   server: string,
   eventId: string,
@@ -48,15 +48,15 @@ export async function workTheMorning(
       emailOf('checkin'),
     ]),
   );
-  const desk = httpClient({ server, token });
-  const entries = (await desk.readDay(eventId)).changes?.entries ?? [];
+  const client = httpClient({ server, token });
+  const entries = (await client.readDay(eventId)).changes?.entries ?? [];
   const entriesByRacer = [...groupBy(entries, (entry) => entry.racerId).values()];
-  const arrived = entries.some((entry) => entry.checkedIn)
+  const entriesToCheckIn = entries.some((entry) => entry.checkedIn)
     ? []
     : entriesByRacer.filter((_entries, racerIndex) => racerIndex % 3 > 0).flat();
-  for (const { id } of arrived) {
+  for (const { id } of entriesToCheckIn) {
     const at = new Date().toISOString();
-    await desk.send({
+    await client.send({
       kind: 'checkIn',
       id: randomUUID(),
       at,
@@ -64,5 +64,5 @@ export async function workTheMorning(
       input: { checkedIn: true },
     });
   }
-  await desk.closeSession();
+  await client.closeSession();
 }

@@ -84,7 +84,7 @@ export function sharingPlates(riders: readonly { racer: Racer }[]): Set<string> 
 }
 
 /** The motos that an entry is in, in race order, each with its turn to pick. */
-export function startsOf(day: RaceDay, entryId: string): { moto: Moto; pick: number }[] {
+export function listEntryMotos(day: RaceDay, entryId: string): { moto: Moto; pick: number }[] {
   return gatesOf(day.motos)
     .flatMap((gate) => gate.motos)
     .filter((moto) => day.picks.has(pickId(moto.id, entryId)))

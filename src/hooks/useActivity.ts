@@ -2,18 +2,18 @@
 
 import { useState } from 'react';
 import { activityReply } from '../../domain/api';
-import { useKeptQuery } from './useKeptQuery';
+import { useCachedQuery } from './useCachedQuery';
 import { useRaceDay } from './useRaceDay';
 
 export function useActivity() {
   const eventId = useRaceDay().day.event.id;
   const [pageStarts, setPageStarts] = useState<number[]>([]);
   const before = pageStarts.at(-1);
-  const { data, error, refetch } = useKeptQuery({
+  const { data, error, refetch } = useCachedQuery({
     name: `activity-${before ?? 'latest'}`,
     eventId,
-    shape: activityReply,
-    ask: (api) => api.readActivity(eventId, before),
+    schema: activityReply,
+    sendRequest: (api) => api.readActivity(eventId, before),
   });
   const older = data?.older;
   return {

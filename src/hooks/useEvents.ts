@@ -3,16 +3,16 @@
 import { useEffect } from 'react';
 import { useStore } from 'zustand';
 import { eventsReply } from '../../domain/api';
-import { useKeptQuery } from './useKeptQuery';
+import { useCachedQuery } from './useCachedQuery';
 import { useShift } from './useShift';
 
 export function useEvents() {
   const shift = useShift();
   const removedFrom = useStore(shift.store, (state) => state.removedFrom);
-  const { data, ...query } = useKeptQuery({
+  const { data, ...query } = useCachedQuery({
     name: 'events',
-    shape: eventsReply.shape.events,
-    ask: (api) => api.listEvents(),
+    schema: eventsReply.shape.events,
+    sendRequest: (api) => api.listEvents(),
   });
 
   useEffect(() => {

@@ -5,7 +5,7 @@ import { staffReply } from '../../domain/api';
 import type { JoinRole } from '../../domain/joinCodes';
 import type { Role } from '../../domain/records';
 import type { RaceClient } from '../services/raceClient';
-import { useKeptQuery } from './useKeptQuery';
+import { useCachedQuery } from './useCachedQuery';
 import { useRaceDay } from './useRaceDay';
 import { useShift } from './useShift';
 import { useToasts } from './useToasts';
@@ -16,11 +16,11 @@ export function useStaff() {
   const shift = useShift();
   const toasts = useToasts();
   const eventId = useRaceDay().day.event.id;
-  const query = useKeptQuery({
+  const query = useCachedQuery({
     name: 'staff',
     eventId,
-    shape: staffReply,
-    ask: (api) => api.listStaff(eventId),
+    schema: staffReply,
+    sendRequest: (api) => api.listStaff(eventId),
   });
 
   const { mutate, isPending } = useMutation({

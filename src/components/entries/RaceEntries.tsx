@@ -68,7 +68,7 @@ export function RaceEntries() {
       </Toolbar>
       <LongList
         items={listings}
-        showing={`${filter} ${query}`}
+        filterKey={`${filter} ${query}`}
         keyOf={({ entry }) => entry.id}
         rowHeight={rowHeight}
         empty={<Guidance {...NOTHING[hasEntries ? lacking : 'all']} />}

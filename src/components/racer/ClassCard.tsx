@@ -5,7 +5,7 @@ import { clockTime } from '../../../domain/dates';
 import type { Listing } from '../../../domain/entryList';
 import { className, heatLabel } from '../../../domain/labels';
 import { can } from '../../../domain/permissions';
-import { startsOf } from '../../../domain/staging';
+import { listEntryMotos } from '../../../domain/staging';
 import { dotted } from '../../../domain/wording';
 import { useCheckIn, usePlaces, useRaceDay } from '../../hooks';
 import { checkInStatus } from '../entries/statuses';
@@ -17,7 +17,7 @@ export function ClassCard({ entry, racer }: Listing) {
   const checkIn = useCheckIn();
   const name = className(day, entry.classId);
   const status = checkInStatus(entry.checkedIn);
-  const starts = startsOf(day, entry.id);
+  const starts = listEntryMotos(day, entry.id);
   const action = entry.checkedIn ? 'Undo check-in' : 'Check in';
 
   return (

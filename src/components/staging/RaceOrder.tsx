@@ -49,7 +49,7 @@ export function RaceOrder({ open, onOpen }: RaceOrderProps) {
       <LongList
         key={String(searching)}
         items={searchGates(day, gates, query)}
-        showing={query}
+        filterKey={query}
         keyOf={({ gate }) => gate.lead.id}
         rowHeight={searching ? undefined : rowHeight}
         startAt={current && !searching ? gates.indexOf(current) : undefined}

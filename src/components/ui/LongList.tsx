@@ -13,8 +13,8 @@ interface LongListProps<Item> {
   rowHeight?: number;
   /** The row that the list opens at. It needs `rowHeight`. */
   startAt?: number;
-  /** Names the search or filter in force. When it changes, the list goes back to its top. */
-  showing?: string;
+  /** Identifies the active search or filter. When it changes, the list scrolls to the top. */
+  filterKey?: string;
   empty?: ReactElement;
   footer?: ReactElement;
 }
@@ -25,23 +25,24 @@ export function LongList<Item>({
   renderRow,
   rowHeight,
   startAt,
-  showing,
+  filterKey,
   empty,
   footer,
 }: LongListProps<Item>) {
   const length = rowHeight && rowHeight + space.snug;
   const list = useRef<FlatList<Item>>(null);
-  const [openedAt] = useState(startAt);
-  const getKey = useRecycledKeys(items, keyOf, showing);
+  const [initialIndex] = useState(startAt);
+  const getKey = useRecycledKeys(items, keyOf, filterKey);
   const windowHeight = useWindowDimensions().height;
   // A new search or filter renders the rows in the viewport first, and the rest in the background.
-  const isSettled = useDeferredValue(showing) === showing;
+  const isSettled = useDeferredValue(filterKey) === filterKey;
   const data = isSettled || !length ? items : items.slice(0, Math.floor(windowHeight / length));
-  const shown = useRef(showing);
+  const previousFilterKey = useRef(filterKey);
   useEffect(() => {
-    if (shown.current !== showing) list.current?.scrollToOffset({ offset: 0, animated: false });
-    shown.current = showing;
-  }, [showing]);
+    if (previousFilterKey.current !== filterKey)
+      list.current?.scrollToOffset({ offset: 0, animated: false });
+    previousFilterKey.current = filterKey;
+  }, [filterKey]);
 
   return (
     <FlatList
@@ -52,7 +53,7 @@ export function LongList<Item>({
       getItemLayout={
         length ? (_items, index) => ({ length, offset: length * index, index }) : undefined
       }
-      initialScrollIndex={openedAt}
+      initialScrollIndex={initialIndex}
       ListEmptyComponent={empty}
       ListFooterComponent={footer}
       windowSize={3}

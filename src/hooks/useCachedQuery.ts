@@ -1,4 +1,4 @@
-/** A read whose last reply is kept on the device, and shown until a fresh one comes. */
+/** A query whose last reply is cached in device storage, and returned until a fresh one arrives. */
 
 import { useQuery } from '@tanstack/react-query';
 import { useIsFocused } from 'expo-router';
@@ -7,29 +7,36 @@ import { SECOND } from '../../domain/limits';
 import type { RaceClient } from '../services/raceClient';
 import { useShift } from './useShift';
 
-interface KeptQuery<Reply> {
+interface CachedQueryOptions<Reply> {
   name: string;
-  /** The event that the reply belongs to, and is wiped with. */
+  /** The cached reply is deleted along with this event's cache. */
   eventId?: string;
-  shape: z.ZodType<Reply>;
-  ask: (api: RaceClient) => Promise<Reply>;
+  schema: z.ZodType<Reply>;
+  sendRequest: (api: RaceClient) => Promise<Reply>;
 }
 
-export function useKeptQuery<Reply>({ name, eventId, shape, ask }: KeptQuery<Reply>) {
+export function useCachedQuery<Reply>({
+  name,
+  eventId,
+  schema,
+  sendRequest,
+}: CachedQueryOptions<Reply>) {
   const shift = useShift();
-  const key = eventId ? `${eventId}/${name}` : name;
-  const kept = useQuery({
-    queryKey: ['kept', key],
-    queryFn: async () =>
-      shape.safeParse((await shift.shelves.cache.read([key])).get(key)).data ?? null,
+  const storageKey = eventId ? `${eventId}/${name}` : name;
+  const cached = useQuery({
+    queryKey: ['cached', storageKey],
+    async queryFn() {
+      const stored = await shift.shelves.cache.read([storageKey]);
+      return schema.safeParse(stored.get(storageKey)).data ?? null;
+    },
     staleTime: Infinity,
     gcTime: 0,
   });
   const live = useQuery({
     queryKey: [name, eventId],
     async queryFn() {
-      const reply = await shift.call(ask, eventId);
-      void shift.keep(key, reply);
+      const reply = await shift.call(sendRequest, eventId);
+      void shift.keep(storageKey, reply);
       return { reply, fetchedAt: shift.clock.now() };
     },
     refetchInterval: 5 * SECOND,
@@ -38,7 +45,7 @@ export function useKeptQuery<Reply>({ name, eventId, shape, ask }: KeptQuery<Rep
     subscribed: useIsFocused(),
   });
   return {
-    data: live.data?.reply ?? kept.data ?? undefined,
+    data: live.data?.reply ?? cached.data ?? undefined,
     /** The server's time when `data` arrived. Undefined while `data` is cached or stale. */
     fetchedAt: live.isStale ? undefined : live.data?.fetchedAt,
     error: live.error,
