@@ -10,6 +10,7 @@ export { useWarmReader, useCardReader } from './useCardReader';
 export { useChanges } from './useChanges';
 export { useCheckIn } from './useCheckIn';
 export { useDeferredMount, useDeferredRows } from './useDeferredMount';
+export { useDoubleTapGuard } from './useDoubleTapGuard';
 export { useEntryList } from './useEntryList';
 export { useEvents } from './useEvents';
 export { useFreshScans } from './useFreshScans';

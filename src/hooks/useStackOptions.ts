@@ -4,5 +4,10 @@ import { useAppearance } from './useAppearance';
 
 export function useStackOptions() {
   const { palette } = useAppearance();
-  return { headerShown: false, contentStyle: { backgroundColor: palette.page } };
+  return {
+    headerShown: false,
+    // From iOS 26 a swipe anywhere goes back by default, which conflicts with the app's own gestures.
+    fullScreenGestureEnabled: false,
+    contentStyle: { backgroundColor: palette.page },
+  };
 }

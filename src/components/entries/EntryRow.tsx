@@ -52,6 +52,7 @@ export const EntryRow = memo(function EntryRow({
     </View>
   ) : (
     <Touch
+      guarded
       label={`Check in ${who}`}
       onPress={() => onCheckIn(racer, entry)}
       style={[styles.checkIn, { backgroundColor: palette.indigoWash, borderColor: palette.rule }]}

@@ -47,6 +47,7 @@ export function RaceEntries() {
 
   return (
     <EventScreen
+      steadyBanner
       title="Race Entries"
       floating={
         <RoundButton

@@ -7,7 +7,8 @@ import type { Racer } from '../../../domain/records';
 import { dotted } from '../../../domain/wording';
 import { useAppearance } from '../../hooks';
 import { corner, type Ink, type Palette } from '../../theme';
-import { Touch, Words } from '../ui';
+import { Words } from '../ui';
+import { MultiTouchButton } from './MultiTouchButton';
 
 export type PlateLook = 'open' | 'scored' | 'missing' | 'out';
 
@@ -41,10 +42,10 @@ export const Plate = memo(function Plate({
   const { palette } = useAppearance();
   const { ink, ground, border } = LOOKS[look];
   return (
-    <Touch
+    <MultiTouchButton
       label={dotted([`Plate ${plateAndName(racer)}`, note])}
       disabled={!onTap}
-      onPress={() => onTap?.(entryId)}
+      onTap={() => onTap?.(entryId)}
       style={[styles.plate, { backgroundColor: palette[ground], borderColor: palette[border] }]}
     >
       <Words size={size} weight="700" ink={ink} numberOfLines={1} adjustsFontSizeToFit>
@@ -60,7 +61,7 @@ export const Plate = memo(function Plate({
           {note}
         </Words>
       ) : null}
-    </Touch>
+    </MultiTouchButton>
   );
 });
 

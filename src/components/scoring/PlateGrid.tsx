@@ -2,6 +2,7 @@
 
 import { useCallback } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { finishLabel } from '../../../domain/announcing';
 import { lapStandings } from '../../../domain/scoring/scoreSheet';
 import { sharingPlates } from '../../../domain/staging';
@@ -56,7 +57,7 @@ export function PlateGrid({ scoring, byLaps }: PlateGridProps) {
   }
 
   return (
-    <View style={styles.grid}>
+    <GestureHandlerRootView style={styles.grid}>
       {grid.map(({ entry, racer }) => (
         <View key={entry.id} style={[styles.cell, cell]}>
           <Plate
@@ -70,7 +71,7 @@ export function PlateGrid({ scoring, byLaps }: PlateGridProps) {
           />
         </View>
       ))}
-    </View>
+    </GestureHandlerRootView>
   );
 }
 

@@ -21,6 +21,7 @@ export function ScoredRow({ id, standing, note, trailing, onPress }: ScoredRowPr
   const racer = listingOf(useRaceDay().day, id)?.racer;
   return (
     <ListRow
+      guarded
       label={dotted([standing, racer ? plateAndName(racer) : 'Muddy plate', note?.word])}
       tone={note?.tone === 'faint' ? undefined : note?.tone}
       trailing={trailing}

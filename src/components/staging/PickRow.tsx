@@ -84,6 +84,8 @@ export const PickRow = memo(function PickRow({
   return (
     <Animated.View layout={REORDER_TRANSITION}>
       <ListRow
+        guarded
+        tapGroup="gatePicks"
         label={dotted([`Pick ${turn}: #${racer.number} ${name}`, ...said])}
         tone={move ? 'amber' : presenceTone}
         onPress={() => mark([{ pick, racer }], 'present')}

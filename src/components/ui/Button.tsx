@@ -50,8 +50,9 @@ export function Button({
   const { ink, ground, border } = LOOKS[disabled ? 'disabled' : look];
   return (
     <Touch
+      guarded
       label={label}
-      onPress={() => onPress()}
+      onPress={onPress}
       disabled={disabled || busy}
       style={[
         styles.button,

@@ -32,7 +32,7 @@ export function Chip({ title, label = title, icon, chosen, onPress }: ChipProps)
   );
   if (!onPress) return <View style={look}>{content}</View>;
   return (
-    <Touch label={label} onPress={onPress} style={[look, styles.tappable]}>
+    <Touch guarded label={label} onPress={onPress} style={[look, styles.tappable]}>
       {content}
     </Touch>
   );

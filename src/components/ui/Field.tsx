@@ -3,6 +3,7 @@
 import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useAppearance } from '../../hooks/useAppearance';
+import { clearPreviousTap } from '../../hooks/useDoubleTapGuard';
 import { corner, space, target, typeSize } from '../../theme';
 import { Column } from './Column';
 import { Words } from './Words';
@@ -35,6 +36,8 @@ export function Field({ label, hint, error, disabled, code, ...input }: FieldPro
         editable={!disabled}
         // A browser makes an input that isn't editable only read-only, unless told this as well.
         {...{ disabled }}
+        // Two taps with typing between them are not a double tap.
+        onChange={clearPreviousTap}
         autoCorrect={false}
         placeholderTextColor={palette.faint}
         style={[styles.input, code && styles.code, input.multiline && styles.tall, look]}

@@ -4,9 +4,9 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useAppearance } from '../../hooks/useAppearance';
 import { corner, space, target, washOf, type Tone } from '../../theme';
-import { Touch } from './Touch';
+import { Touch, type DoubleTapProps } from './Touch';
 
-interface ListRowProps {
+interface ListRowProps extends DoubleTapProps {
   label: string;
   children: ReactNode;
   onPress?: () => void;
@@ -27,6 +27,7 @@ export function ListRow({
   tone,
   striped,
   height,
+  ...doubleTapProps
 }: ListRowProps) {
   const { palette } = useAppearance();
   const colours = tone
@@ -35,7 +36,13 @@ export function ListRow({
   return (
     <View style={[styles.row, colours, { height }]}>
       {onPress ? (
-        <Touch label={label} onPress={onPress} disabled={disabled} style={styles.main}>
+        <Touch
+          label={label}
+          onPress={onPress}
+          disabled={disabled}
+          style={styles.main}
+          {...doubleTapProps}
+        >
           {children}
         </Touch>
       ) : (

@@ -15,7 +15,7 @@ interface MenuItemProps {
 
 export function MenuItem({ icon, title, onPress, destructive }: MenuItemProps) {
   return (
-    <Touch label={title} onPress={() => onPress()} style={styles.item}>
+    <Touch guarded label={title} onPress={onPress} style={styles.item}>
       <Icon name={icon} ink={destructive ? 'red' : 'indigo'} />
       <Words weight="500" ink={destructive ? 'red' : 'main'} style={styles.title}>
         {title}

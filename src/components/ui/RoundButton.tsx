@@ -24,7 +24,7 @@ export function RoundButton({ icon, label, onPress, look = 'plain', disabled }: 
   return (
     <Touch
       label={label}
-      onPress={() => onPress()}
+      onPress={onPress}
       disabled={disabled}
       style={[styles.round, styles[look], colours[look], disabled && styles.disabled]}
     >

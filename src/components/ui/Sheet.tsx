@@ -4,7 +4,7 @@
  */
 
 import type { ReactNode } from 'react';
-import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, Modal, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useAppearance } from '../../hooks/useAppearance';
 import { useLayout } from '../../hooks/useLayout';
@@ -13,6 +13,7 @@ import { corner, FLOATING_SHADOW, space, span } from '../../theme';
 import { RoundButton } from './RoundButton';
 import { Row } from './Row';
 import { Toast } from './Toast';
+import { Touch } from './Touch';
 import { Words } from './Words';
 
 interface SheetProps {
@@ -48,7 +49,13 @@ export function Sheet({ title, onClose, children, anchored }: SheetProps) {
           { backgroundColor: palette.scrim, paddingTop: insets.top + space.vast },
         ]}
       >
-        <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
+        <Touch
+          label="Backdrop"
+          aria-hidden
+          tabIndex={-1}
+          onPress={onClose}
+          style={StyleSheet.absoluteFill}
+        />
         <View
           style={[
             styles.sheet,
