@@ -4,11 +4,12 @@ import { StyleSheet } from 'react-native';
 import { SettingsMenu } from '../src/components/account/SettingsMenu';
 import { SignInForm } from '../src/components/account/SignInForm';
 import { Chip, Column, Notice, Page, Row, Screen, Words } from '../src/components/ui';
-import { useSession } from '../src/hooks';
+import { useSession, useSettings } from '../src/hooks';
 import { span } from '../src/theme';
 
 export default function SignInRoute() {
-  const { expired, invitation } = useSession();
+  const { expired } = useSession();
+  const { pendingJoinCode } = useSettings();
   return (
     <Screen actions={<SettingsMenu />}>
       <Page>
@@ -33,7 +34,7 @@ export default function SignInRoute() {
               body="Sign in again with the same address. Any changes that were waiting will then be sent."
             />
           )}
-          {invitation ? (
+          {pendingJoinCode ? (
             <Notice tone="indigo" icon="enter-outline" title="Sign in to join the event" />
           ) : null}
           <SignInForm />

@@ -2,15 +2,16 @@
 
 import { router, useLocalSearchParams } from 'expo-router';
 import { useEffect } from 'react';
-import { useSession } from '../../src/hooks';
+import { useSession, useSettings } from '../../src/hooks';
 
 export default function JoinRoute() {
   const { code } = useLocalSearchParams<{ code: string }>();
-  const { signedIn, holdInvitation } = useSession();
+  const { signedIn } = useSession();
+  const { changeSettings } = useSettings();
   const next = signedIn ? '/' : '/sign-in';
   useEffect(() => {
-    holdInvitation(code);
+    changeSettings({ pendingJoinCode: code });
     router.dismissTo(next);
-  }, [code, holdInvitation, next]);
+  }, [code, changeSettings, next]);
   return null;
 }

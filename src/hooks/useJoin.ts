@@ -6,13 +6,13 @@ import { useEffect, useState } from 'react';
 import { checked } from '../../domain/checked';
 import { typedJoinCode } from '../../domain/joinCodes';
 import { placesIn } from '../services/places';
-import { useSession } from './useSession';
+import { useSettings } from './useSettings';
 import { useShift } from './useShift';
 
 export function useJoin() {
   const shift = useShift();
   const queries = useQueryClient();
-  const { invitation, holdInvitation } = useSession();
+  const { pendingJoinCode, changeSettings } = useSettings();
   const [code, setCode] = useState('');
 
   const { mutate, reset, isPending, error } = useMutation({
@@ -28,10 +28,10 @@ export function useJoin() {
   });
 
   useEffect(() => {
-    if (!invitation) return;
-    holdInvitation(undefined);
-    mutate(invitation);
-  }, [invitation, holdInvitation, mutate]);
+    if (!pendingJoinCode) return;
+    changeSettings({ pendingJoinCode: '' });
+    mutate(pendingJoinCode);
+  }, [pendingJoinCode, changeSettings, mutate]);
 
   return {
     code,

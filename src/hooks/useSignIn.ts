@@ -1,17 +1,23 @@
 /** The steps of signing in: an email address, the emailed code and, for a new user, a name. */
 
 import { useContext, useState } from 'react';
-import { sessionRequest } from '../../domain/api';
+import { sessionRequest, SIGN_IN_CODE_MINUTES } from '../../domain/api';
 import { checked } from '../../domain/checked';
 import { emailAddress, serverAddress } from '../../domain/fields';
+import { MINUTE } from '../../domain/limits';
 import { isRefusal } from '../../domain/refusal';
 import { ClientContext } from '../contexts/ClientContext';
 import { CAN_CHANGE_SERVER, HOME_SERVER } from '../services/homeServer';
+import type { DeviceSettings } from '../stores/deviceSettings';
 import { useSession } from './useSession';
 import { useSettings } from './useSettings';
 import { useToasts } from './useToasts';
 
 export type SignInStep = 'server' | 'email' | 'code' | 'name';
+
+function getPendingEmail({ pendingSignIn }: DeviceSettings): string {
+  return pendingSignIn && pendingSignIn.expiresAt > Date.now() ? pendingSignIn.email : '';
+}
 
 export function useSignIn() {
   const connect = useContext(ClientContext);
@@ -19,8 +25,14 @@ export function useSignIn() {
   const toasts = useToasts();
   const settings = useSettings();
   const server = settings.server || HOME_SERVER;
-  const [step, setStep] = useState<SignInStep>(server ? 'email' : 'server');
-  const [typed, setTyped] = useState({ server, email: '', code: '', name: '' });
+  const [typed, setTyped] = useState(() => ({
+    server,
+    email: getPendingEmail(settings),
+    code: '',
+    name: '',
+  }));
+  const initialStep = typed.email ? 'code' : 'email';
+  const [step, setStep] = useState<SignInStep>(server ? initialStep : 'server');
   const [error, setError] = useState<string>();
   const [busy, setBusy] = useState(false);
 
@@ -31,6 +43,8 @@ export function useSignIn() {
 
   async function sendCode() {
     await connect({ server }).requestCode(checked(emailAddress, typed.email));
+    const expiresAt = Date.now() + SIGN_IN_CODE_MINUTES * MINUTE;
+    settings.changeSettings({ pendingSignIn: { email: typed.email, expiresAt } });
     if (step === 'code') toasts.confirm('A new code is on its way.');
     setTyped({ ...typed, code: '' });
     setStep('code');
@@ -40,6 +54,7 @@ export function useSignIn() {
     const displayName = step === 'name' || typed.name ? typed.name : undefined;
     const request = checked(sessionRequest, { email: typed.email, code: typed.code, displayName });
     await signIn({ ...(await connect({ server }).openSession(request)), server });
+    settings.changeSettings({ pendingSignIn: null });
   }
 
   async function attempt(action: () => Promise<void>) {

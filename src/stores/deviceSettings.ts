@@ -12,6 +12,10 @@ const settings = z.object({
   nameFormat: z.enum(NAME_FORMATS).catch('firstLast'),
   showFrameNumber: z.boolean().catch(false),
   lastEventId: z.string().catch(''),
+  /** The code from a join link, until someone is signed in to join with it. */
+  pendingJoinCode: z.string().catch(''),
+  /** The sign-in code that is on its way. The app may restart while the user reads their mail. */
+  pendingSignIn: z.object({ email: z.string(), expiresAt: z.number() }).nullable().catch(null),
   /** The server that the user chose in place of the build's own. */
   server: z.string().catch(''),
   /** How far the server's clock was last known to be ahead of this device's, in milliseconds. */

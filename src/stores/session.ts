@@ -22,8 +22,6 @@ interface SessionState {
   signedIn?: StoredSession & { shift: Shift };
   /** The server, not the user, ended the last session. */
   expired: boolean;
-  /** The code from a join link, held until there is someone to join with it. */
-  invitation?: string;
 }
 
 export type Session = ReturnType<typeof createSession>;
@@ -86,8 +84,6 @@ export function createSession(connect: Connect, storage: DeviceStorage, settings
 
   return {
     store,
-
-    holdInvitation: (invitation?: string) => store.setState({ invitation }),
 
     /** Restores the stored session and keeps in step with it, until the result is called. */
     start(): () => void {

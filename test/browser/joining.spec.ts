@@ -39,3 +39,23 @@ test('the app reopens on its last event', async ({ page, workAs }) => {
   await button(page, 'Back').click();
   await expect(field(page, 'Join code')).toBeVisible();
 });
+
+test('a join link survives a reload while the user reads their mail', async ({
+  page,
+  track,
+  event,
+}) => {
+  const email = uniqueEmail();
+  await page.goto(`/join/${event.joinCode}`);
+  await field(page, 'Email address').fill(email);
+  await button(page, 'Sign in with email').click();
+  await expect(field(page, '6-digit code')).toBeVisible();
+
+  await page.reload();
+  await field(page, '6-digit code').fill(track.codeSentTo(email));
+  await button(page, 'Sign in').click();
+  await field(page, 'Your name').fill('Dee');
+  await button(page, 'Continue').click();
+
+  await expect(button(page, /^Race Entries/)).toBeVisible();
+});
