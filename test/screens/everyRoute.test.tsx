@@ -25,8 +25,21 @@ test('every route renders', async () => {
     (file) => /^(.*)(?<!_layout)\.tsx$/.exec(file.replaceAll('\\', '/'))?.[1] ?? [],
   );
   expect(routes.sort()).toEqual(
-    [...screens.map(({ route }) => route), 'join/[code]', 'sign-in'].sort(),
+    [
+      ...screens.map(({ route }) => route),
+      '(crew)/entry/[entryId]',
+      'join/[code]',
+      'sign-in',
+    ].sort(),
   );
+});
+
+test('an entry link opens that racer in the last event', async () => {
+  const { idOf } = await workAs('checkin');
+
+  await visit(`/entry/${idOf('entries', 'open-905')}`);
+
+  expect(await screen.findByText('Rex Hale')).toBeOnTheScreen();
 });
 
 test.each([
