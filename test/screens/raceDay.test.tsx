@@ -134,3 +134,23 @@ test('the last promoter is told why they cannot step down', async () => {
 
   expect(screen.getAllByText(/An event needs a promoter/)).not.toHaveLength(0);
 });
+
+test("the sent-back banner clears once another scorer's result is accepted", async () => {
+  const { desktop, member, hire, idOf } = await workAs('scorer', '/scoring');
+  const rows = [23, 41, 52].map((plate) => ({
+    entryId: idOf('entries', `vet-${plate}`),
+    place: null,
+    flag: 'dns',
+  }));
+  async function submitAndDecide(scorer, decision) {
+    await scorer.write('submitResult', idOf('motos', 'vet-m1'), { rows });
+    await desktop.decide((await desktop.submittedResults())[0].id, decision);
+    await pass(2000);
+  }
+
+  await submitAndDecide(member, { status: 'rejected', reason: 'Wrong moto' });
+  expect(screen.getByText('Race 2 was sent back')).toBeOnTheScreen();
+
+  await submitAndDecide(await hire('scorer'), { status: 'accepted' });
+  expect(screen.queryByText('Race 2 was sent back')).toBeNull();
+});

@@ -1,6 +1,7 @@
 /** The motos to score, each with the state of its result. Motos that share a gate are scored apart. */
 
 import { router } from 'expo-router';
+import { where } from '../../../domain/collections';
 import { className, heatLabel } from '../../../domain/labels';
 import { dotted } from '../../../domain/wording';
 import { useGates, useLayout, usePlaces, useRaceDay, useStandings } from '../../hooks';
@@ -17,8 +18,13 @@ export function ManualScoring() {
   const standingFor = useStandings();
   const rowHeight = raceRowHeight(useLayout().scale);
   const motos = gates.flatMap((gate) => gate.motos);
+  const acceptedMotoIds = new Set(
+    where(day.results, (result) => result.status === 'accepted').map((result) => result.motoId),
+  );
   // The list opens at the current moto, so a result sent back from earlier would be out of sight.
-  const sentBack = motos.find((moto) => standingFor(moto.id).reason);
+  const sentBack = motos.findLast(
+    (moto) => standingFor(moto.id).reason && !acceptedMotoIds.has(moto.id),
+  );
 
   return (
     <EventScreen title="Manual Scoring">
