@@ -4,6 +4,8 @@ import { useState } from 'react';
 import { typedTransponderId } from '../../domain/fields';
 import { plateAndName } from '../../domain/names';
 import type { Entry, Racer } from '../../domain/records';
+import { transponderKey } from '../../domain/transponder';
+import { carriesOtherTransponder } from '../../domain/verdictReasons';
 import type { Intent } from '../../domain/writes';
 import { useSubmit } from './useSubmit';
 
@@ -19,6 +21,11 @@ export function useTransponderCheck(racer: Racer, entry: Entry) {
   return {
     typed,
     error,
+    /** False once the field holds another ID than the verified one, which is what `assign` saves. */
+    canAssign:
+      carriesOtherTransponder(racer) &&
+      (typed === '' ||
+        transponderKey(typedTransponderId.safeParse(typed).data ?? '') === racer.transponderRead),
     change: (text: string) => setInput({ typed: text }),
 
     verify(text = typed) {

@@ -176,3 +176,19 @@ test('a tablet has the race order and the line-up side by side', async ({
   ];
   expect(pick.x - race.x).toBeGreaterThan(400);
 });
+
+test("the browser's Back asks before it discards a typed frame number", async ({
+  page,
+  workAs,
+}) => {
+  await workAs('stager', '/staging');
+  await button(page, /^Race 1:/).click();
+  await button(page, /^Menu for #23/).click();
+  await button(page, /^Edit bike/).click();
+  await field(page, 'Frame number').fill('VBKA123');
+
+  await page.evaluate(() => history.back());
+  await button(page, 'Keep editing').click();
+
+  await expect(field(page, 'Frame number')).toHaveValue('VBKA123');
+});

@@ -128,3 +128,26 @@ test('a scanned link is shown as selectable text instead of being opened', async
   expect(screen.getByText(url)).toHaveProp('selectable', true);
   expect(Linking.openURL).not.toHaveBeenCalled();
 });
+
+test('an open card form takes an expiry that another phone saved', async () => {
+  const { hire, idOf } = await workAs('checkin', jo('/membership'));
+  const colleague = await hire('checkin');
+
+  await colleague.write('editRacer', idOf('racers', 'r23'), {
+    fields: { memberExpiry: '2026-12-31' },
+  });
+  await pass(2000);
+
+  expect(screen.getByText('Read as Dec 31, 2026.')).toBeOnTheScreen();
+});
+
+test('a transponder cannot be assigned once the field holds another ID', async () => {
+  await workAs('checkin', jo('/transponder'));
+  await type('Transponder ID on the bike', '0555');
+  await tap('Verify');
+  expect(screen.getByText('Assign this transponder')).toBeOnTheScreen();
+
+  await type('Transponder ID on the bike', '556');
+
+  expect(screen.queryByText('Assign this transponder')).toBeNull();
+});

@@ -5,7 +5,7 @@ import { useState } from 'react';
 import { plateAndName } from '../../../domain/names';
 import type { Presence } from '../../../domain/records';
 import type { GateRider } from '../../../domain/staging';
-import { usePlaces, usePresence, useRacerForm } from '../../hooks';
+import { useLeaveGuard, usePlaces, usePresence, useRacerForm } from '../../hooks';
 import { Column, Confirm, DISCARD_TYPING, MenuItem, Sheet } from '../ui';
 import { BikeForm } from './BikeForm';
 
@@ -18,7 +18,10 @@ export function PickMenu({ rider, onClose }: PickMenuProps) {
   const places = usePlaces();
   const markRiders = usePresence();
   const form = useRacerForm(rider.racer);
-  const [step, setStep] = useState<'menu' | 'bike' | 'discard'>('menu');
+  const [chosenStep, setStep] = useState<'menu' | 'bike' | 'discard'>('menu');
+  // A browser's Back leaves the screen under the sheet, without calling the sheet's `onClose`.
+  const leaveGuard = useLeaveGuard(form.unsaved);
+  const step = leaveGuard.asking ? 'leave' : chosenStep;
 
   function mark(presence: Presence) {
     onClose();
@@ -61,6 +64,9 @@ export function PickMenu({ rider, onClose }: PickMenuProps) {
       {step === 'bike' && <BikeForm form={form} onDone={onClose} />}
       {step === 'discard' && (
         <Confirm {...DISCARD_TYPING} onCancel={() => setStep('bike')} onConfirm={onClose} />
+      )}
+      {step === 'leave' && (
+        <Confirm {...DISCARD_TYPING} onCancel={leaveGuard.stay} onConfirm={leaveGuard.leave} />
       )}
     </Sheet>
   );

@@ -7,6 +7,7 @@ import { doubtAbout, recordCard } from '../../../domain/cards/cardHolders';
 import type { CardText } from '../../../domain/cards/cardText';
 import type { Listing } from '../../../domain/entryList';
 import { RACER_FIELD_LABELS } from '../../../domain/fields';
+import type { Racer } from '../../../domain/records';
 import { useCardForm, usePlaces, useRaceDay, useSubmit } from '../../hooks';
 import { expiryHint, KEYBOARDS } from '../racer/keyboards';
 import { UnsavedChangesGuard } from '../racer/UnsavedChangesGuard';
@@ -22,6 +23,8 @@ export function CardForm({ entry, racer, read }: CardFormProps) {
   const racerPath = usePlaces().entry(entry.id);
   const submit = useSubmit();
   const [isSaved, setIsSaved] = useState(false);
+  // The racer at the first edit, so that a value saved elsewhere since then is reported as a conflict.
+  const [seenRacer, setSeenRacer] = useState<Racer>();
 
   // Navigation waits for the render that disables the guard.
   useEffect(() => {
@@ -29,12 +32,13 @@ export function CardForm({ entry, racer, read }: CardFormProps) {
   }, [isSaved, racerPath]);
 
   async function save(card: Card) {
-    if (await submit([recordCard(card, racer, entry)], { message: 'Card saved' })) {
+    if (await submit([recordCard(card, seenRacer ?? racer, entry)], { message: 'Card saved' })) {
       setIsSaved(true);
     }
   }
 
   const { typed, isEdited, errors, change, confirm } = useCardForm(read ?? racer, save);
+  if (isEdited && !seenRacer) setSeenRacer(racer);
   const fieldOf = (field: 'memberNumber' | 'memberExpiry') => ({
     ...KEYBOARDS[field],
     label: RACER_FIELD_LABELS[field],

@@ -3,7 +3,7 @@
 import { useState } from 'react';
 import { Keyboard } from 'react-native';
 import type { Listing } from '../../../domain/entryList';
-import { carriesOtherTransponder, transponderReasons } from '../../../domain/verdictReasons';
+import { transponderReasons } from '../../../domain/verdictReasons';
 import { useRaceDay, useTransponderCheck } from '../../hooks';
 import { TRANSPONDER } from '../entries/statuses';
 import { EntryScreen } from '../racer/EntryScreen';
@@ -12,7 +12,7 @@ import { BarcodeReader } from './BarcodeReader';
 
 export function TransponderVerify({ entry, racer }: Listing) {
   const { day } = useRaceDay();
-  const { typed, error, change, verify, assign } = useTransponderCheck(racer, entry);
+  const { typed, error, canAssign, change, verify, assign } = useTransponderCheck(racer, entry);
   const [scanning, setScanning] = useState(false);
 
   function check(text?: string) {
@@ -54,7 +54,7 @@ export function TransponderVerify({ entry, racer }: Listing) {
           />
           <Button large grow title="Verify" onPress={check} />
         </Row>
-        {carriesOtherTransponder(racer) && (
+        {canAssign && (
           <Button
             large
             look="outlined"
