@@ -98,7 +98,10 @@ test('a line is dragged by touch, and the draft survives a reload', async ({
   await view(page, 'Order');
   await expect(places(page)).toHaveText([/^1st23/, /^2nd41/, /^3rd52/]);
   const handle = (place) => page.getByRole('img', { name: `Drag ${place}` });
-  await handle('3rd').hover();
+  // The list accepts a drag only after it has measured its rows and positioned them absolutely.
+  await expect(page.locator('[style*="position: absolute"]', { has: handle('1st') })).toHaveText(
+    /^1st23Jo Smith\W*$/,
+  );
 
   await (await fingerOn(page)).drag(await centreOf(handle('1st')), await centreOf(handle('3rd')));
 
