@@ -54,3 +54,14 @@ test('a refused check-in undoes itself and says why until dismissed', async () =
   await tap('Dismiss');
   expect(screen.getByText('Nothing is waiting')).toBeOnTheScreen();
 });
+
+test('a refusal stays in the banner after the signal is lost', async () => {
+  const { track } = await workAs('checkin', '/entries');
+  track.forbidWrites = true;
+  await tap(CHECK_IN_JO);
+
+  track.offline = true;
+  await pass(2000);
+
+  expect(screen.getByText('Offline – 0 changes pending, 1 refused')).toBeOnTheScreen();
+});

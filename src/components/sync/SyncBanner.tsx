@@ -34,10 +34,12 @@ export function SyncBanner({ desktopAway, uncached, steady }: SyncBannerProps) {
 
   const warnings: Status[] = [];
   if (offline) {
+    // A steady banner shows only this first warning, so it must report refusals too.
+    const includesRefusals = steady && returned > 0;
     warnings.push({
-      tone: 'amber',
+      tone: includesRefusals ? 'red' : 'amber',
       icon: 'cloud-offline-outline',
-      word: `Offline – ${pending} changes pending`,
+      word: `Offline – ${pending} changes pending${includesRefusals ? `, ${returned} refused` : ''}`,
     });
   }
   if (returned > 0) {
